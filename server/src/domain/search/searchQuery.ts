@@ -1,0 +1,133 @@
+import { IDENTIFIER_DELIMITER, NUMBER_TERMINATOR } from './searchText';
+import { followsApostrophe, joinTokens, removeLeadingZeros, splitTokens } from './tokens';
+import type { Token } from './tokens';
+
+export const MAX_SEARCH_QUERY_LENGTH = 200;
+
+/**
+ * Substrings that search_text must contain in this order. They hold only letters, digits, spaces,
+ * "." and "|", so none of their characters is a wildcard in LIKE or GLOB.
+ */
+export type SearchPattern = string[];
+
+/** A record matches when it has every pattern of at least one alternative. */
+export interface SearchQuery {
+  /** Patterns that belong to every alternative. */
+  commonPatterns: SearchPattern[];
+  /** Empty when nothing can match. */
+  alternatives: SearchPattern[][];
+}
+
+export interface QueryTerms {
+  /** Word prefixes that stand apart from any digit. */
+  words: string[];
+  /** Word prefixes typed against a digit, such as the "mz" of "MZ4". */
+  attachedWords: string[];
+  /** Term prefixes in the typed order: "51. b" for "51B", "7." for a complete 7. */
+  numbers: string[];
+  /** Everything typed with digits, without separators: a possible code, tax id or loan number. */
+  identifier: string;
+}
+
+/** Spellings of "#", which an address may write in any of these ways or omit. */
+const NUMBER_SIGN_WORDS = new Set(['n', 'no', 'nr', 'nro', 'num', 'numero']);
+
+// A shorter run of digits occurs by chance in too many identifiers.
+const MIN_IDENTIFIER_LENGTH = 3;
+const MIN_IDENTIFIER_LENGTH_WITH_WORDS = 4;
+
+function mergeApostrophes(tokens: Token[]): Token[] {
+  const mergedTokens: Token[] = [];
+  for (const token of tokens) {
+    const previousToken = mergedTokens.at(-1);
+    if (previousToken && !previousToken.isNumber && followsApostrophe(token)) {
+      previousToken.text += token.text;
+    } else {
+      mergedTokens.push({ ...token });
+    }
+  }
+  return mergedTokens;
+}
+
+/** The tokens of each whitespace-delimited part of the query that has a digit. */
+function listIdentifierTokens(tokens: Token[]): Token[] {
+  const parts: Token[][] = [];
+  for (const token of tokens) {
+    if (parts.length === 0 || /\s/.test(token.separator)) parts.push([]);
+    parts.at(-1)?.push(token);
+  }
+  return parts.filter((part) => part.some((token) => token.isNumber)).flat();
+}
+
+function isNumberSuffix(token: Token | undefined): token is Token {
+  return token?.separator === '' && token.text.length === 1 && !token.isNumber;
+}
+
+function isNumberSign(token: Token, index: number, tokens: Token[]): boolean {
+  const nextToken = tokens[index + 1];
+  // A last token that follows a number is a number sign whose number is not typed yet.
+  const precedesNumber = nextToken ? nextToken.isNumber : tokens.some((other) => other.isNumber);
+  return precedesNumber && NUMBER_SIGN_WORDS.has(token.text);
+}
+
+export function splitQueryTerms(queryText: string): QueryTerms {
+  const tokens = mergeApostrophes(splitTokens(queryText));
+  const identifierTokens = listIdentifierTokens(tokens);
+  const terms: QueryTerms = {
+    words: [],
+    attachedWords: [],
+    numbers: [],
+    identifier: joinTokens(identifierTokens),
+  };
+
+  tokens.forEach((token, index) => {
+    const nextToken = tokens[index + 1];
+    if (token.isNumber) {
+      // The last token may be half typed, so it has no terminator.
+      const terminator = nextToken ? NUMBER_TERMINATOR : '';
+      const suffix = isNumberSuffix(nextToken) ? ` ${nextToken.text}` : '';
+      terms.numbers.push(removeLeadingZeros(token.text) + terminator + suffix);
+    } else if (!isNumberSign(token, index, tokens)) {
+      (identifierTokens.includes(token) ? terms.attachedWords : terms.words).push(token.text);
+    }
+  });
+  return terms;
+}
+
+/** Whether terms.identifier is long enough to be searched anywhere inside an identifier. */
+export function hasIdentifierFragment(terms: QueryTerms): boolean {
+  const minimumLength =
+    terms.words.length > 0 ? MIN_IDENTIFIER_LENGTH_WITH_WORDS : MIN_IDENTIFIER_LENGTH;
+  return terms.identifier.length >= minimumLength;
+}
+
+/** The term that equals a code's serial number, when the query has exactly one number. */
+export function getSerialNumberTerm(terms: QueryTerms): string | null {
+  const isSingleNumber = terms.numbers.length === 1 && /^\d+$/.test(terms.identifier);
+  return isSingleNumber ? removeLeadingZeros(terms.identifier) + NUMBER_TERMINATOR : null;
+}
+
+function buildWordPatterns(words: string[]): SearchPattern[] {
+  // Longer words are rarer, and both databases stop at the first condition that fails.
+  return [...new Set(words)].sort((a, b) => b.length - a.length).map((word) => [` ${word}`]);
+}
+
+function listNumberAlternatives(terms: QueryTerms): SearchPattern[][] {
+  const addressNumbers = [...terms.numbers.map((number) => ` ${number}`), IDENTIFIER_DELIMITER];
+  const alternatives = [[addressNumbers, ...buildWordPatterns(terms.attachedWords)]];
+  const serialNumberTerm = getSerialNumberTerm(terms);
+  if (hasIdentifierFragment(terms)) alternatives.push([[terms.identifier]]);
+  else if (serialNumberTerm) alternatives.push([[` ${serialNumberTerm}`]]);
+  return alternatives;
+}
+
+/** Returns null for a blank queryText, which filters nothing. Punctuation alone matches nothing. */
+export function parseSearchQuery(queryText: string): SearchQuery | null {
+  if (queryText.trim() === '') return null;
+  const terms = splitQueryTerms(queryText);
+  const commonPatterns = buildWordPatterns(terms.words);
+  if (terms.numbers.length > 0) {
+    return { commonPatterns, alternatives: listNumberAlternatives(terms) };
+  }
+  return { commonPatterns: [], alternatives: commonPatterns.length > 0 ? [commonPatterns] : [] };
+}
