@@ -1,0 +1,40 @@
+const esModulePackages = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'nanoid',
+];
+
+const sharedOptions = {
+  roots: ['<rootDir>/test'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^@domain/(.*)$': '<rootDir>/server/src/domain/$1',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${esModulePackages.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...sharedOptions, displayName: 'node', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
