@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export type SqlValue = string | number | null;
 
 /** One open SQLite connection. lib/database serializes all calls to it. */
@@ -102,5 +104,149 @@ export interface CoreServices {
   pushGateway: PushGateway;
 }
 
+/** A picker's output. The file is temporary, and may be HEIC or any other format. */
+export interface PickedImage {
+  uri: string;
+  /** From EXIF; null when the file has none. */
+  takenAt: string | null;
+  coordinates: Coordinates | null;
+}
+
+export type CameraResult =
+  { status: 'captured'; image: PickedImage } | { status: 'cancelled' } | { status: 'denied' };
+
+export interface ImagePickerService {
+  takePhoto(): Promise<CameraResult>;
+  /** Needs no permission. Returns no images when the user cancels. */
+  pickFromGallery(maxCount: number): Promise<PickedImage[]>;
+  /** Returns, once, the result of a picker that was open when Android killed the process. */
+  getInterruptedResult(): Promise<PickedImage[]>;
+}
+
+/** A temporary copy of the chosen file. Its size and type must be read from its bytes. */
+export interface PickedFile {
+  uri: string;
+  name: string;
+}
+
+export interface DocumentPickerService {
+  /** Offers PDF, JPEG and PNG files. Returns no files when the user cancels. */
+  pickFiles(): Promise<PickedFile[]>;
+}
+
+export interface JpegOptions {
+  maxEdgePx: number;
+  /** From 0 to 1. */
+  quality: number;
+  rotationDegrees?: number;
+}
+
+export interface EncodedImage {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface ImageProcessor {
+  /** Writes an upright temporary JPEG, never enlarged. Rejects when sourceUri cannot be decoded. */
+  encodeJpeg(sourceUri: string, options: JpegOptions): Promise<EncodedImage>;
+}
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface LocationReading extends Coordinates {
+  accuracyM: number | null;
+  /** Epoch milliseconds of the fix. */
+  timestampMs: number;
+  isMocked: boolean;
+}
+
+export type LocationAccess = 'precise' | 'approximate' | 'denied' | 'services_off';
+
+export interface LocationService {
+  /** Shows the system prompt if the user has not answered it yet. */
+  requestAccess(): Promise<LocationAccess>;
+  /** Returns a function that stops the updates. The first reading may be a cached one. */
+  watchPosition(listener: (reading: LocationReading) => void): Promise<() => void>;
+  /** Never prompts. Returns null without permission or without a fix newer than maxAgeMs. */
+  getRecentPosition(maxAgeMs: number): Promise<Coordinates | null>;
+}
+
+export interface SharingService {
+  shareFile(uri: string, mimeType: string): Promise<void>;
+  shareText(message: string): Promise<void>;
+}
+
+export interface LinkingService {
+  openSettings(): Promise<void>;
+  /** Rejects when no app on the device handles the URL. */
+  openUrl(url: string): Promise<void>;
+}
+
+export type HapticFeedback = 'success' | 'warning' | 'selection';
+
+export interface HapticsService {
+  play(feedback: HapticFeedback): void;
+}
+
+export interface LocalizationService {
+  /** BCP 47 tag, such as es-CO. */
+  getLocaleTag(): string;
+  /** IANA zone. */
+  getTimeZone(): string;
+}
+
+export interface PinMapProps {
+  /** Where the camera points when there is no pin. */
+  defaultCenter: Coordinates;
+  pin: Coordinates | null;
+  accuracyCircle: { center: Coordinates; radiusM: number } | null;
+  accessibilityLabel: string;
+  /** Called on a tap or at the end of a drag. Omit it for a read-only map. */
+  onPinChange?: (pin: Coordinates) => void;
+}
+
+export type PdfErrorCode = 'password_required' | 'unreadable';
+
+export interface PdfViewProps {
+  /** A local file, from FileStore.getUri. */
+  uri: string;
+  password?: string;
+  /** One-based page to scroll to whenever the value changes. */
+  page?: number;
+  onLoad: (pageCount: number) => void;
+  onPageChange: (page: number) => void;
+  /** A wrong password is also reported as password_required. */
+  onError: (code: PdfErrorCode) => void;
+}
+
+/** Mounted while open: a dialog on Android, an inline control elsewhere. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  value: Date;
+  localeTag: string;
+  colorScheme: 'light' | 'dark';
+  accessibilityLabel: string;
+  onChange: (value: Date) => void;
+  onClose: () => void;
+}
+
 /** Everything that only a phone can supply. The entry point passes it to AppRoot. */
-export type Services = CoreServices;
+export interface Services extends CoreServices {
+  imagePicker: ImagePickerService;
+  documentPicker: DocumentPickerService;
+  imageProcessor: ImageProcessor;
+  location: LocationService;
+  sharing: SharingService;
+  linking: LinkingService;
+  haptics: HapticsService;
+  localization: LocalizationService;
+  /** Fills its parent. Null when the build has no Maps key. */
+  PinMap: ComponentType<PinMapProps> | null;
+  /** Fills its parent. */
+  PdfView: ComponentType<PdfViewProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

@@ -8,3 +8,18 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset's Modal never calls onDismiss, which iOS calls once the modal is gone.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useRef } = require('react');
+  const Platform = require('react-native/Libraries/Utilities/Platform').default;
+  function Modal({ visible = true, onDismiss, ...props }) {
+    const wasVisible = useRef(false);
+    useEffect(() => {
+      if (Platform.OS === 'ios' && wasVisible.current && !visible) onDismiss?.();
+      wasVisible.current = visible;
+    });
+    return visible ? createElement('Modal', props) : null;
+  }
+  return { __esModule: true, default: Modal };
+});

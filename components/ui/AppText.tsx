@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import type { ColorToken, Tone } from '@/constants/colors';
+import { type TextVariant, TYPOGRAPHY } from '@/constants/typography';
+import { useTheme } from '@/context/ThemeContext';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  /** A status hue; overrides color. */
+  tone?: Tone;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'primaryText',
+  tone,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const { colors } = useTheme();
+  const textColor = tone ? colors.tones[tone].color : colors[color];
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...textProps}
+      style={[TYPOGRAPHY[variant], { color: textColor }, style]}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+export const LANGUAGES = ['es', 'pt', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** Returns the supported language of a BCP 47 tag, or null. */
+export function findLanguage(localeTag: string | null): Language | null {
+  const subtag = localeTag?.split('-')[0]?.toLowerCase();
+  return LANGUAGES.find((language) => language === subtag) ?? null;
+}
+
+/** Returns the ISO alpha-2 region of a BCP 47 tag, or null. */
+export function findRegion(localeTag: string | null): string | null {
+  return localeTag?.match(/-([A-Z]{2})(-|$)/)?.[1] ?? null;
+}

@@ -1,0 +1,3 @@
+import type es from '../es/form';
+
+export default {} satisfies typeof es;

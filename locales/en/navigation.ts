@@ -1,0 +1,3 @@
+import type es from '../es/navigation';
+
+export default {} satisfies typeof es;

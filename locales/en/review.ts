@@ -1,0 +1,3 @@
+import type es from '../es/review';
+
+export default {} satisfies typeof es;

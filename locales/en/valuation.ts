@@ -1,0 +1,3 @@
+import type es from '../es/valuation';
+
+export default {} satisfies typeof es;

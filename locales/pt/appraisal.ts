@@ -1,0 +1,3 @@
+import type es from '../es/appraisal';
+
+export default {} satisfies typeof es;

@@ -1,0 +1,3 @@
+import type es from '../es/auth';
+
+export default {} satisfies typeof es;

@@ -1,0 +1,3 @@
+import type es from '../es/documents';
+
+export default {} satisfies typeof es;

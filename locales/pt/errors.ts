@@ -1,0 +1,3 @@
+import type es from '../es/errors';
+
+export default {} satisfies typeof es;

@@ -1,0 +1,3 @@
+import type es from '../es/history';
+
+export default {} satisfies typeof es;

@@ -1,0 +1,3 @@
+import type es from '../es/home';
+
+export default {} satisfies typeof es;

@@ -1,0 +1,3 @@
+import type es from '../es/list';
+
+export default {} satisfies typeof es;

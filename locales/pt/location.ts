@@ -1,0 +1,3 @@
+import type es from '../es/location';
+
+export default {} satisfies typeof es;

@@ -1,0 +1,3 @@
+import type es from '../es/notifications';
+
+export default {} satisfies typeof es;

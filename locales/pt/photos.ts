@@ -1,0 +1,3 @@
+import type es from '../es/photos';
+
+export default {} satisfies typeof es;

@@ -1,0 +1,3 @@
+import type es from '../es/profile';
+
+export default {} satisfies typeof es;

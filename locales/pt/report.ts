@@ -1,0 +1,3 @@
+import type es from '../es/report';
+
+export default {} satisfies typeof es;

@@ -1,0 +1,3 @@
+import type es from '../es/schedule';
+
+export default {} satisfies typeof es;

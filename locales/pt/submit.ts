@@ -1,0 +1,3 @@
+import type es from '../es/submit';
+
+export default {} satisfies typeof es;

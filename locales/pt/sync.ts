@@ -1,0 +1,3 @@
+import type es from '../es/sync';
+
+export default {} satisfies typeof es;

@@ -1,0 +1,3 @@
+import type es from '../es/tracking';
+
+export default {} satisfies typeof es;
