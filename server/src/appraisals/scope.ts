@@ -1,0 +1,33 @@
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+
+import { appraisals, formerAssignees } from '../database/schema';
+import type { UserRole } from '../domain/appraisal';
+
+/** A user, or placeholders for one in a prepared query. */
+interface ScopeOwner {
+  role: UserRole;
+  id: string | Placeholder;
+  bankId: string | Placeholder | null;
+}
+
+/** The appraisals that `user` may read. Every query that serves a user applies it. */
+export function buildScopeCondition(user: ScopeOwner): SQL {
+  const conditions: Record<UserRole, SQL> = {
+    appraiser: sql`${appraisals.appraiserId} = ${user.id}`,
+    specialist: sql`(${appraisals.specialistId} = ${user.id}
+      or (${appraisals.specialistId} is null and ${appraisals.status} <> 'delivered'))`,
+    bank: sql`${appraisals.bankId} = ${user.bankId}`,
+  };
+  return sql`(not ${appraisals.deleted} and ${conditions[user.role]})`;
+}
+
+/**
+ * The appraisals for which an appraiser may upload work: current ones, and reassigned or cancelled
+ * ones, whose late work is kept for the back office.
+ */
+export function buildWorkSubmissionCondition(userId: string | Placeholder): SQL {
+  // Explicit names, because Drizzle drops table prefixes in the select list of a one-table query.
+  return sql`(${appraisals.appraiserId} = ${userId} or exists (
+    select 1 from ${formerAssignees} former
+    where former.appraisal_id = appraisals.id and former.user_id = ${userId}))`;
+}

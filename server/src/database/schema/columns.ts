@@ -1,0 +1,32 @@
+import { customType, pgEnum } from 'drizzle-orm/pg-core';
+
+import {
+  APPRAISAL_STATUSES,
+  DOCUMENT_TYPES,
+  LOCATION_SOURCES,
+  PHOTO_CATEGORIES,
+  PHOTO_ORIGINS,
+  PROPERTY_TYPES,
+  USER_ROLES,
+  VISIT_STATUSES,
+} from '../../domain/appraisal';
+import { NOTIFICATION_KINDS } from '../../domain/notification';
+
+/** Read and written as an ISO 8601 UTC string. Precision is 3 because JavaScript drops microseconds. */
+export const instant = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp(3) with time zone',
+  fromDriver: (value) => new Date(value).toISOString(),
+});
+
+export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+export const userRole = pgEnum('user_role', USER_ROLES);
+export const propertyType = pgEnum('property_type', PROPERTY_TYPES);
+export const appraisalStatus = pgEnum('appraisal_status', APPRAISAL_STATUSES);
+export const locationSource = pgEnum('location_source', LOCATION_SOURCES);
+export const photoCategory = pgEnum('photo_category', PHOTO_CATEGORIES);
+export const photoOrigin = pgEnum('photo_origin', PHOTO_ORIGINS);
+export const documentType = pgEnum('document_type', DOCUMENT_TYPES);
+export const visitStatus = pgEnum('visit_status', VISIT_STATUSES);
+export const mediaEntity = pgEnum('media_entity', ['photo', 'document']);
+export const notificationKind = pgEnum('notification_kind', NOTIFICATION_KINDS);

@@ -1,0 +1,61 @@
+import type { JsonValue } from '../domain/appraisal';
+
+interface CatalogEntry<Details> {
+  status: number;
+  formatMessage: (details: Details) => string;
+}
+
+function defineError<Details extends Record<string, JsonValue> = Record<string, never>>(
+  status: number,
+  formatMessage: (details: Details) => string,
+): CatalogEntry<Details> {
+  return { status, formatMessage };
+}
+
+/** Every error that the API returns. Clients translate `code`; `message` is for developers. */
+const ERROR_CATALOG = {
+  invalid_request: defineError<{ issues: { path: string; message: string }[] }>(400, ({ issues }) =>
+    issues.map((issue) => `${issue.path}: ${issue.message}`).join('; '),
+  ),
+  malformed_request: defineError(400, () => 'The request URL or body cannot be parsed.'),
+  nesting_too_deep: defineError<{ maxDepth: number }>(
+    400,
+    ({ maxDepth }) => `The JSON body nests deeper than maxDepth ${maxDepth}.`,
+  ),
+  invalid_credentials: defineError(401, () => 'The email or password is incorrect.'),
+  invalid_token: defineError(401, () => 'The token is missing, expired or revoked.'),
+  forbidden: defineError<{ role: string }>(403, ({ role }) => `Role ${role} cannot call this route.`),
+  incorrect_password: defineError(403, () => 'currentPassword is incorrect.'),
+  not_found: defineError<{ resource: string }>(404, ({ resource }) => `No such ${resource}.`),
+  body_too_large: defineError<{ maxBytes: number }>(
+    413,
+    ({ maxBytes }) => `The request body exceeds maxBytes ${maxBytes}.`,
+  ),
+  rate_limited: defineError<{ retryAfterSeconds: number }>(
+    429,
+    ({ retryAfterSeconds }) => `Too many attempts. Retry after ${retryAfterSeconds} seconds.`,
+  ),
+  internal_error: defineError(500, () => 'The server failed. Its log has the X-Request-Id value.'),
+  database_unavailable: defineError(503, () => 'The database is unavailable.'),
+};
+
+type ErrorCode = keyof typeof ERROR_CATALOG;
+type ErrorDetails = {
+  [Code in ErrorCode]: Parameters<(typeof ERROR_CATALOG)[Code]['formatMessage']>[0];
+};
+
+const catalog: { [Code in ErrorCode]: CatalogEntry<ErrorDetails[Code]> } = ERROR_CATALOG;
+
+export const ERROR_CODES = Object.keys(ERROR_CATALOG);
+
+export class ApiError<Code extends ErrorCode = ErrorCode> extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: Code,
+    readonly details: ErrorDetails[Code],
+  ) {
+    super(catalog[code].formatMessage(details));
+    this.status = catalog[code].status;
+  }
+}

@@ -1,0 +1,33 @@
+import { deleteExpiredSessions } from './auth/queries';
+import type { Dependencies } from './dependencies';
+
+interface Job {
+  name: string;
+  intervalMs: number;
+  /** Must be safe to run in several processes at once. */
+  run: (dependencies: Dependencies) => Promise<unknown>;
+}
+
+const HOUR_MS = 60 * 60 * 1000;
+
+const JOBS: Job[] = [
+  {
+    name: 'deleteExpiredSessions',
+    intervalMs: HOUR_MS,
+    run: ({ database, getCurrentTime }) => deleteExpiredSessions(database, getCurrentTime()),
+  },
+];
+
+/** Runs each job now and then on its interval. Returns a function that stops the timers. */
+export function startJobs(dependencies: Dependencies): () => void {
+  const timers = JOBS.map((job) => {
+    const runJob = (): void => {
+      job.run(dependencies).catch((error: unknown) => {
+        dependencies.logger.error({ error, job: job.name }, 'job failed');
+      });
+    };
+    runJob();
+    return setInterval(runJob, job.intervalMs);
+  });
+  return () => timers.forEach(clearInterval);
+}

@@ -1,0 +1,6 @@
+import { appraisalRoutes } from './appraisals/routes';
+import { authRoutes } from './auth/routes';
+import type { Route } from './http/defineRoute';
+import { healthRoute } from './http/healthRoute';
+
+export const ROUTES: Route[] = [healthRoute, ...authRoutes, ...appraisalRoutes];
