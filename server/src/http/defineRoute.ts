@@ -60,7 +60,7 @@ function describeOperation(
       : { 'application/json': { schema: response } };
   return {
     summary,
-    requestParams: { path: params, query },
+    requestParams: { ...(params && { path: params }), ...(query && { query }) },
     ...(body && {
       requestBody: { required: true, content: { 'application/json': { schema: body } } },
     }),
