@@ -37,6 +37,13 @@ export function formatMoney(amount: string, currencyCode: string, locale: string
   return symbol + NO_BREAK_SPACE + formatDecimal(amount, locale, fractionDigits);
 }
 
+/** Keeps digits beyond the currency's minor unit, which a price per m² can have. */
+export function formatExactMoney(amount: string, currencyCode: string, locale: string): string {
+  const { symbol, fractionDigits } = getCurrency(currencyCode);
+  const digitCount = Math.max(fractionDigits, amount.split('.')[1]?.length ?? 0);
+  return symbol + NO_BREAK_SPACE + formatDecimal(amount, locale, digitCount);
+}
+
 export function formatArea(squareMeters: string, locale: string): string {
   return `${formatDecimal(squareMeters, locale)}${NO_BREAK_SPACE}m²`;
 }
