@@ -217,6 +217,11 @@ CREATE TABLE "media_files" (
 	CONSTRAINT "media_files_entity" UNIQUE("appraisal_id","entity_id")
 );
 --> statement-breakpoint
+CREATE TABLE "media_thumbnails" (
+	"remote_key" uuid PRIMARY KEY NOT NULL,
+	"data" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -269,6 +274,7 @@ ALTER TABLE "rejected_changes" ADD CONSTRAINT "rejected_changes_user_id_users_id
 ALTER TABLE "media_chunks" ADD CONSTRAINT "media_chunks_remote_key_media_files_remote_key_fk" FOREIGN KEY ("remote_key") REFERENCES "public"."media_files"("remote_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_appraisal_id_appraisals_id_fk" FOREIGN KEY ("appraisal_id") REFERENCES "public"."appraisals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_thumbnails" ADD CONSTRAINT "media_thumbnails_remote_key_media_files_remote_key_fk" FOREIGN KEY ("remote_key") REFERENCES "public"."media_files"("remote_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_appraisal_id_appraisals_id_fk" FOREIGN KEY ("appraisal_id") REFERENCES "public"."appraisals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "form_templates" ADD CONSTRAINT "form_templates_bank_id_banks_id_fk" FOREIGN KEY ("bank_id") REFERENCES "public"."banks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -284,4 +290,6 @@ CREATE INDEX "appraisals_specialist_newest" ON "appraisals" USING btree ("specia
 CREATE INDEX "appraisals_bank_newest" ON "appraisals" USING btree ("bank_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "rejected_changes_appraisal" ON "rejected_changes" USING btree ("appraisal_id","entity_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_newest" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
-CREATE UNIQUE INDEX "notifications_deduplication" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;
+CREATE UNIQUE INDEX "notifications_deduplication" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint
+-- PDF, JPEG and PNG data is already compressed, so TOAST compression would only cost time.
+ALTER TABLE "media_chunks" ALTER COLUMN "data" SET STORAGE EXTERNAL;

@@ -1,5 +1,6 @@
 import { deleteExpiredSessions } from './auth/queries';
 import type { Dependencies } from './dependencies';
+import { deleteAbandonedFiles } from './media/queries';
 
 interface Job {
   name: string;
@@ -15,6 +16,11 @@ const JOBS: Job[] = [
     name: 'deleteExpiredSessions',
     intervalMs: HOUR_MS,
     run: ({ database, getCurrentTime }) => deleteExpiredSessions(database, getCurrentTime()),
+  },
+  {
+    name: 'deleteAbandonedFiles',
+    intervalMs: 6 * HOUR_MS,
+    run: ({ database, getCurrentTime }) => deleteAbandonedFiles(database, getCurrentTime()),
   },
 ];
 

@@ -2,5 +2,6 @@ import { appraisalRoutes } from './appraisals/routes';
 import { authRoutes } from './auth/routes';
 import type { Route } from './http/defineRoute';
 import { healthRoute } from './http/healthRoute';
+import { mediaRoutes } from './media/routes';
 
-export const ROUTES: Route[] = [healthRoute, ...authRoutes, ...appraisalRoutes];
+export const ROUTES: Route[] = [healthRoute, ...authRoutes, ...appraisalRoutes, ...mediaRoutes];

@@ -41,3 +41,10 @@ export const mediaChunks = pgTable(
   },
   (table) => [primaryKey({ columns: [table.remoteKey, table.byteOffset] })],
 );
+
+export const mediaThumbnails = pgTable('media_thumbnails', {
+  remoteKey: uuid()
+    .primaryKey()
+    .references(() => mediaFiles.remoteKey, { onDelete: 'cascade' }),
+  data: bytea().notNull(),
+});
