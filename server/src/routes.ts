@@ -3,5 +3,12 @@ import { authRoutes } from './auth/routes';
 import type { Route } from './http/defineRoute';
 import { healthRoute } from './http/healthRoute';
 import { mediaRoutes } from './media/routes';
+import { templateRoutes } from './templates/routes';
 
-export const ROUTES: Route[] = [healthRoute, ...authRoutes, ...appraisalRoutes, ...mediaRoutes];
+export const ROUTES: Route[] = [
+  healthRoute,
+  ...authRoutes,
+  ...appraisalRoutes,
+  ...mediaRoutes,
+  ...templateRoutes,
+];
