@@ -1,12 +1,13 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { appraisals, RANDOM_REVISION_ID } from '../database/schema';
 
+export const NEXT_REVISION = {
+  version: sql`${appraisals.version} + 1`,
+  revisionId: RANDOM_REVISION_ID,
+};
+
 /** Every update of an appraisal or its children sets these columns, so that phones pull it. */
-export function createRevisionColumns(now: Date): { version: SQL; revisionId: SQL; updatedAt: string } {
-  return {
-    version: sql`${appraisals.version} + 1`,
-    revisionId: RANDOM_REVISION_ID,
-    updatedAt: now.toISOString(),
-  };
+export function createRevisionColumns(now: Date): typeof NEXT_REVISION & { updatedAt: string } {
+  return { ...NEXT_REVISION, updatedAt: now.toISOString() };
 }

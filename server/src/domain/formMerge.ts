@@ -13,7 +13,7 @@ interface FieldStamp {
 
 export type FieldStamps = Record<string, FieldStamp>;
 
-interface FieldConflict {
+export interface FieldConflict {
   fieldKey: string;
   keptValue: JsonValue;
   lostValue: JsonValue;
