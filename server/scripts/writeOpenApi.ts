@@ -23,4 +23,7 @@ const document = createDocument(
   { allowEmptySchema: { custom: true } },
 );
 
-writeFileSync(new URL('../openapi.json', import.meta.url), `${JSON.stringify(document, null, 2)}\n`);
+writeFileSync(
+  new URL('../openapi.json', import.meta.url),
+  `${JSON.stringify(document, null, 2)}\n`,
+);

@@ -24,7 +24,10 @@ const environmentSchema = z.object({
 
 export type Config = z.infer<typeof environmentSchema>;
 
-function parseEnvironment<Values>(schema: z.ZodType<Values>, environment: NodeJS.ProcessEnv): Values {
+function parseEnvironment<Values>(
+  schema: z.ZodType<Values>,
+  environment: NodeJS.ProcessEnv,
+): Values {
   const result = schema.safeParse(environment);
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`);

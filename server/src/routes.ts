@@ -3,6 +3,7 @@ import { authRoutes } from './auth/routes';
 import type { Route } from './http/defineRoute';
 import { healthRoute } from './http/healthRoute';
 import { mediaRoutes } from './media/routes';
+import { syncRoutes } from './sync/routes';
 import { templateRoutes } from './templates/routes';
 
 export const ROUTES: Route[] = [
@@ -11,4 +12,5 @@ export const ROUTES: Route[] = [
   ...appraisalRoutes,
   ...mediaRoutes,
   ...templateRoutes,
+  ...syncRoutes,
 ];

@@ -35,7 +35,11 @@ function createStatusError({ code, status }: FullAppraisal, reason: string): Err
   return new Error(`Appraisal ${code} has status ${status}; ${reason}.`);
 }
 
-export function deliverAppraisal(database: DatabasePool, appraisalId: string, now: Date): Promise<void> {
+export function deliverAppraisal(
+  database: DatabasePool,
+  appraisalId: string,
+  now: Date,
+): Promise<void> {
   return updateLockedAppraisal(database, appraisalId, (transaction, previous) => {
     if (previous.status !== 'approved') {
       throw createStatusError(previous, 'only an approved appraisal can be delivered');
@@ -72,7 +76,11 @@ export function reassignAppraisal(
 }
 
 /** Removes the appraisal from every user's scope and keeps its data. */
-export function cancelAppraisal(database: DatabasePool, appraisalId: string, now: Date): Promise<void> {
+export function cancelAppraisal(
+  database: DatabasePool,
+  appraisalId: string,
+  now: Date,
+): Promise<void> {
   return updateLockedAppraisal(database, appraisalId, async (transaction, appraisal) => {
     if (appraisal.status === 'delivered') {
       throw createStatusError(appraisal, 'a delivered appraisal cannot be cancelled');
@@ -82,13 +90,11 @@ export function cancelAppraisal(database: DatabasePool, appraisalId: string, now
       .set({ deleted: true, ...createRevisionColumns(now) })
       .where(eq(appraisals.id, appraisalId));
     const recipients = await listAppraisalUsers(transaction, appraisal);
-    const items = recipients.map(
-      (user): NewNotification => ({
-        userId: user.id,
-        appraisalId,
-        content: { kind: 'status_changed', status: 'cancelled' },
-      }),
-    );
+    const items = recipients.map((user): NewNotification => ({
+      userId: user.id,
+      appraisalId,
+      content: { kind: 'status_changed', status: 'cancelled' },
+    }));
     await createNotifications(transaction, items, now);
   });
 }

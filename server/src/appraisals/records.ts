@@ -41,7 +41,10 @@ const getFullAppraisalsQuery = definePreparedQuery((database) =>
 );
 
 /** Applies no scope: the caller has checked access to `ids`. */
-export async function loadFullAppraisals(database: Database, ids: string[]): Promise<FullAppraisal[]> {
+export async function loadFullAppraisals(
+  database: Database,
+  ids: string[],
+): Promise<FullAppraisal[]> {
   const rows = await getFullAppraisalsQuery(database).execute({ ids });
   return rows.map(({ bank, appraiser, frozenExchangeRate, overwrittenFields, ...row }) => ({
     ...row,
@@ -89,6 +92,9 @@ export async function findFullAppraisal(
   user: Actor,
   id: string,
 ): Promise<FullAppraisal | undefined> {
-  const [appraisal] = await loadFullAppraisals(database, await listIdsInScope(database, user, [id]));
+  const [appraisal] = await loadFullAppraisals(
+    database,
+    await listIdsInScope(database, user, [id]),
+  );
   return appraisal;
 }

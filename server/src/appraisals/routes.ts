@@ -9,7 +9,8 @@ export const appraisalRoutes = [
   defineRoute({
     method: 'get',
     path: '/appraisals/:id',
-    summary: 'Get an appraisal with its visits and stage events; bank staff get tracking fields only',
+    summary:
+      'Get an appraisal with its visits and stage events; bank staff get tracking fields only',
     roles: USER_ROLES,
     params: idParamsSchema,
     response: appraisalRecordSchema,

@@ -33,10 +33,15 @@ const SUMMARY_COLUMNS = {
   revisionId: appraisals.revisionId,
 };
 
-/** Starts a query whose rows are AppraisalSummary values. The caller adds the scope condition. */
-export const selectSummaries = (database: Database) =>
-  database
+function buildSummaryQuery(database: Database) {
+  return database
     .select(SUMMARY_COLUMNS)
     .from(appraisals)
     .innerJoin(banks, eq(banks.id, appraisals.bankId))
     .innerJoin(users, eq(users.id, appraisals.appraiserId));
+}
+
+/** Starts a query whose rows are AppraisalSummary values. The caller adds the scope condition. */
+export function selectSummaries(database: Database): ReturnType<typeof buildSummaryQuery> {
+  return buildSummaryQuery(database);
+}

@@ -14,7 +14,8 @@ export async function authenticateRequest(
   { database, jwtSecret, getCurrentTime }: Dependencies,
 ): Promise<AuthenticatedUser> {
   const accessToken = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const sessionId = accessToken && (await verifyAccessToken(accessToken, jwtSecret, getCurrentTime()));
+  const sessionId =
+    accessToken && (await verifyAccessToken(accessToken, jwtSecret, getCurrentTime()));
   const user = sessionId && (await findSessionUser(database, sessionId));
   if (!user) throw new ApiError('invalid_token', {});
   return user;

@@ -78,7 +78,9 @@ export async function rotateSession(
 export async function deleteSessionByToken(database: Database, tokenHash: string): Promise<void> {
   await database
     .delete(loginSessions)
-    .where(or(eq(loginSessions.tokenHash, tokenHash), eq(loginSessions.previousTokenHash, tokenHash)));
+    .where(
+      or(eq(loginSessions.tokenHash, tokenHash), eq(loginSessions.previousTokenHash, tokenHash)),
+    );
 }
 
 export async function deleteUserSessions(database: Database, userId: string): Promise<void> {

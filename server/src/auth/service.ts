@@ -4,7 +4,13 @@ import type { Dependencies } from '../dependencies';
 import type { UserProfile } from '../domain/user';
 import { ApiError } from '../http/errors';
 import { verifyPassword } from './passwords';
-import { findUserByEmail, insertSession, normalizeEmail, rotateSession, type UserRow } from './queries';
+import {
+  findUserByEmail,
+  insertSession,
+  normalizeEmail,
+  rotateSession,
+  type UserRow,
+} from './queries';
 import { limitPasswordAttempts } from './rateLimit';
 import type { Tokens } from './schemas';
 import {
@@ -35,11 +41,18 @@ export async function startSession(
     tokenHash: hashToken(refreshToken),
     expiresAt: calculateRefreshExpiry(now),
   });
-  const accessToken = await signAccessToken({ authSubject: user.authSubject, sessionId }, jwtSecret, now);
+  const accessToken = await signAccessToken(
+    { authSubject: user.authSubject, sessionId },
+    jwtSecret,
+    now,
+  );
   return { accessToken, refreshToken };
 }
 
-function findUserByCredentials({ database }: Dependencies, { email, password, ipAddress }: Credentials) {
+function findUserByCredentials(
+  { database }: Dependencies,
+  { email, password, ipAddress }: Credentials,
+) {
   return limitPasswordAttempts(database, { email: normalizeEmail(email), ipAddress }, async () => {
     const user = await findUserByEmail(database, email);
     const isCorrect = await verifyPassword(user?.passwordHash, password);

@@ -17,7 +17,10 @@ interface NewUser {
   password: string;
 }
 
-export async function createUser(database: Database, { password, ...user }: NewUser): Promise<UserRow> {
+export async function createUser(
+  database: Database,
+  { password, ...user }: NewUser,
+): Promise<UserRow> {
   const email = normalizeEmail(user.email);
   const [row] = await database
     .insert(users)
@@ -42,7 +45,11 @@ export async function setPassword(
 }
 
 /** Revokes the user's tokens and returns a specialist's open appraisals to the shared queue. */
-export async function deactivateUser(database: DatabasePool, userId: string, now: Date): Promise<void> {
+export async function deactivateUser(
+  database: DatabasePool,
+  userId: string,
+  now: Date,
+): Promise<void> {
   await runTransaction(database, async (transaction) => {
     await transaction.update(users).set({ active: false }).where(eq(users.id, userId));
     await deleteUserSessions(transaction, userId);

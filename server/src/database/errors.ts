@@ -2,7 +2,8 @@ const NETWORK_ERROR_CODE = /^E(CONNREFUSED|CONNRESET|NOTFOUND|TIMEDOUT|PIPE|AI_A
 // SQLSTATE: connection exception, failed authorization, missing database, no free slot, shutdown.
 const UNAVAILABLE_SQL_STATE = /^(08...|28...|3D000|53300|57P0[123])$/;
 // node-postgres gives these errors no code.
-const CONNECTION_MESSAGE = /Connection terminated|timeout exceeded when trying to connect|not queryable|^SASL/;
+const CONNECTION_MESSAGE =
+  /Connection terminated|timeout exceeded when trying to connect|not queryable|^SASL/;
 
 /** Drizzle wraps the driver's error in one whose message lists the query's parameters. */
 export function getRootCause(error: unknown): unknown {

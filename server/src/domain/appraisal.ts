@@ -43,7 +43,8 @@ export type VisitStatus = (typeof VISIT_STATUSES)[number];
 export const LOCATION_SOURCES = ['gps', 'adjusted', 'manual'] as const;
 export type LocationSource = (typeof LOCATION_SOURCES)[number];
 
-export type JsonValue = string | number | boolean | null | JsonValue[] | { [key: string]: JsonValue };
+export type JsonValue =
+  string | number | boolean | null | JsonValue[] | { [key: string]: JsonValue };
 export type FormValues = Record<string, JsonValue>;
 
 // In every type below, an instant is an ISO 8601 UTC string and a date is YYYY-MM-DD.

@@ -122,7 +122,8 @@ export function requiresFile(edit: Edit): boolean {
 export function dependsOnChange(later: Change, earlier: Change): boolean {
   if (later.appraisalId !== earlier.appraisalId) return false;
   if (later.entity === 'statusTransition' || earlier.entity === 'statusTransition') return true;
-  if (later.entity === 'photoOrder' && later.payload.photoIds.includes(earlier.entityId)) return true;
+  if (later.entity === 'photoOrder' && later.payload.photoIds.includes(earlier.entityId))
+    return true;
   if (later.entity === 'mainPhoto' && earlier.entity === 'mainPhoto') return true;
   if (later.entityId !== earlier.entityId) return false;
   return later.entityId !== later.appraisalId || later.entity === earlier.entity;

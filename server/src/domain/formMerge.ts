@@ -45,7 +45,9 @@ export function isSameValue(left: JsonValue | undefined, right: JsonValue | unde
   const rightValues = new Map(Object.entries(right));
   return (
     leftEntries.length === rightValues.size &&
-    leftEntries.every(([key, value]) => rightValues.has(key) && isSameValue(value, rightValues.get(key)))
+    leftEntries.every(
+      ([key, value]) => rightValues.has(key) && isSameValue(value, rightValues.get(key)),
+    )
   );
 }
 

@@ -12,7 +12,10 @@ const ROLES_BY_STAGE: Record<AppraisalStatus, UserRole[]> = {
 };
 
 /** What a user of `role` is told about a transition, or null when the stage does not concern them. */
-export function buildStageNotification(event: StageEvent, role: UserRole): NotificationContent | null {
+export function buildStageNotification(
+  event: StageEvent,
+  role: UserRole,
+): NotificationContent | null {
   if (!ROLES_BY_STAGE[event.stage].includes(role)) return null;
   if (role === 'appraiser' && event.stage === 'returned') {
     return { kind: 'returned', comment: event.comment ?? '' };

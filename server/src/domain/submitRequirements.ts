@@ -51,7 +51,10 @@ export function listSubmitViolations(
   }
   const fieldViolations = listFieldViolations(template, formData, countryCode, exchangeRate);
   if (fieldViolations.length > 0) {
-    violations.push({ code: 'invalid_fields', fieldKeys: fieldViolations.map((item) => item.fieldKey) });
+    violations.push({
+      code: 'invalid_fields',
+      fieldKeys: fieldViolations.map((item) => item.fieldKey),
+    });
   }
   violations.push(...listPhotoViolations(appraisal, getMinimumPhotoCount(template)));
   if (appraisal.lat === null) violations.push({ code: 'missing_location' });

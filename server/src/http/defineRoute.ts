@@ -12,7 +12,11 @@ export interface Route {
   method: 'get' | 'post';
   path: string;
   operation: ZodOpenApiOperationObject;
-  handleRequest: (request: Request, response: Response, dependencies: Dependencies) => Promise<void>;
+  handleRequest: (
+    request: Request,
+    response: Response,
+    dependencies: Dependencies,
+  ) => Promise<void>;
 }
 
 type ParameterSchema<Output> = z.ZodObject & z.ZodType<Output>;
@@ -65,7 +69,10 @@ function describeOperation(
       requestBody: { required: true, content: { 'application/json': { schema: body } } },
     }),
     ...(multipartBody && {
-      requestBody: { required: true, content: { 'multipart/form-data': { schema: multipartBody } } },
+      requestBody: {
+        required: true,
+        content: { 'multipart/form-data': { schema: multipartBody } },
+      },
     }),
     responses: {
       200: { description: 'Success', content },
@@ -117,7 +124,8 @@ export function defineRoute<Params, Query, Body, Result = void>(
     declaration,
     async (request, dependencies) => {
       const user = await authenticateRequest(request, dependencies);
-      if (!declaration.roles.includes(user.role)) throw new ApiError('forbidden', { role: user.role });
+      if (!declaration.roles.includes(user.role))
+        throw new ApiError('forbidden', { role: user.role });
       return { user };
     },
     declaration.handler,

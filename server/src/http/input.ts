@@ -22,7 +22,11 @@ function sanitizeValue(value: unknown, depth: number): unknown {
 }
 
 /** Returns `input` sanitized and validated, or throws `invalid_request` with each fault's path. */
-export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown, source: string): Output {
+export function parseInput<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+  source: string,
+): Output {
   const result = schema.safeParse(sanitizeValue(input, 0));
   if (result.success) return result.data;
   const issues = result.error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT).map((issue) => ({
@@ -36,6 +40,8 @@ const jsonParser = express.json({ limit: MAX_REQUEST_BODY_BYTES });
 
 export function readJsonBody(request: Request, response: Response): Promise<unknown> {
   return new Promise((resolve, reject) => {
-    jsonParser(request, response, (error?: Error) => (error ? reject(error) : resolve(request.body)));
+    jsonParser(request, response, (error?: Error) =>
+      error ? reject(error) : resolve(request.body),
+    );
   });
 }

@@ -2,7 +2,14 @@ import { and, asc, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { buildScopeCondition, buildWorkSubmissionCondition } from '../appraisals/scope';
 import { definePreparedQuery, type Database } from '../database/connection';
-import { appraisals, banks, changeResults, mediaFiles, rejectedChanges, users } from '../database/schema';
+import {
+  appraisals,
+  banks,
+  changeResults,
+  mediaFiles,
+  rejectedChanges,
+  users,
+} from '../database/schema';
 import type { UserRole } from '../domain/appraisal';
 import type { Change, ChangeResult, RejectionCode } from '../domain/change';
 import type { StoredFile } from '../domain/edits/editResult';
@@ -47,7 +54,10 @@ export async function lockAppraisal(
   appraisalId: string,
 ): Promise<LockedAppraisal | undefined> {
   if (user.role === 'bank') return undefined;
-  const [row] = await LOCK_QUERIES[user.role](transaction).execute({ userId: user.id, appraisalId });
+  const [row] = await LOCK_QUERIES[user.role](transaction).execute({
+    userId: user.id,
+    appraisalId,
+  });
   return row;
 }
 
@@ -92,7 +102,10 @@ export async function insertChangeResult(
   await getInsertResultQuery(transaction).execute({ userId, changeId: result.id, result });
 }
 
-export async function findStoredFile(transaction: Database, change: Change): Promise<StoredFile | null> {
+export async function findStoredFile(
+  transaction: Database,
+  change: Change,
+): Promise<StoredFile | null> {
   const [file] = await transaction
     .select({
       remoteKey: mediaFiles.remoteKey,

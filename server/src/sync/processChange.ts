@@ -6,7 +6,7 @@ import { requiresFile, type Change, type ChangeResult, type RejectionCode } from
 import { applyChange } from '../domain/edits/applyChange';
 import type { Actor } from '../domain/user';
 import { createNotifications, type NewNotification } from '../notifications/createNotifications';
-import { getTemplate } from '../templates/queries';
+import { getTemplate } from '../templates/service';
 import {
   findChangeResult,
   findStoredFile,
@@ -73,26 +73,37 @@ async function applyChangeInScope(
   const edited = applyChange(previous, merge.change, { actor: user, template, now, storedFile });
   if ('rejectionCode' in edited) {
     const rejection = { code: edited.rejectionCode, version: locked.version };
-    return { result: await rejectChange(transaction, change, rejection, context), appraisal: previous };
+    return {
+      result: await rejectChange(transaction, change, rejection, context),
+      appraisal: previous,
+    };
   }
   if (requiresFile(change) && !storedFile) {
-    return { result: { id: change.id, status: 'blocked', code: 'file_not_uploaded' }, appraisal: previous };
+    return {
+      result: { id: change.id, status: 'blocked', code: 'file_not_uploaded' },
+      appraisal: previous,
+    };
   }
 
-  const overwrittenFields = merge.conflicts.map((item) => ({ ...item, at: now, byUserName: user.name }));
-  const next = { ...edited, overwrittenFields: [...edited.overwrittenFields, ...overwrittenFields] };
+  const overwrittenFields = merge.conflicts.map((item) => ({
+    ...item,
+    at: now,
+    byUserName: user.name,
+  }));
+  const next = {
+    ...edited,
+    overwrittenFields: [...edited.overwrittenFields, ...overwrittenFields],
+  };
   const appraisal = await saveAppraisal(
     transaction,
     { previous, next, fieldStamps: merge.stamps },
     context.now,
   );
-  const conflictNotifications = merge.conflicts.map(
-    (conflict): NewNotification => ({
-      userId: user.id,
-      appraisalId: appraisal.id,
-      content: { kind: 'conflict', ...conflict },
-    }),
-  );
+  const conflictNotifications = merge.conflicts.map((conflict): NewNotification => ({
+    userId: user.id,
+    appraisalId: appraisal.id,
+    content: { kind: 'conflict', ...conflict },
+  }));
   await createNotifications(transaction, conflictNotifications, context.now);
   const status = merge.conflicts.length > 0 ? 'conflict' : 'accepted';
   const result: ChangeResult = { id: change.id, status };
@@ -106,17 +117,25 @@ export async function processChange(
   change: Change,
   context: ChangeContext,
 ): Promise<ChangeOutcome> {
-  const notFoundResult: ChangeResult = { id: change.id, status: 'rejected', code: 'appraisal_not_found' };
+  const notFoundResult: ChangeResult = {
+    id: change.id,
+    status: 'rejected',
+    code: 'appraisal_not_found',
+  };
   const locked = await lockAppraisal(transaction, context.user, change.appraisalId);
   if (!locked) return { result: notFoundResult };
 
   // Later statements than the lock, so that they see what the previous lock holder committed.
   const storedResult = await findChangeResult(transaction, context.user.id, change.id);
-  const [previous] = locked.isInScope ? await loadFullAppraisals(transaction, [change.appraisalId]) : [];
+  const [previous] = locked.isInScope
+    ? await loadFullAppraisals(transaction, [change.appraisalId])
+    : [];
   if (storedResult) return { result: storedResult, appraisal: previous };
   if (previous) return applyChangeInScope(transaction, { locked, previous }, change, context);
 
   const code = getOutOfScopeCode(locked, context.user);
   if (!code) return { result: notFoundResult };
-  return { result: await rejectChange(transaction, change, { code, version: locked.version }, context) };
+  return {
+    result: await rejectChange(transaction, change, { code, version: locked.version }, context),
+  };
 }

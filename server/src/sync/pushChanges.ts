@@ -12,7 +12,11 @@ import type { PushRequest, PushResponse } from './schemas';
  * result, so the phone keeps it, and only the changes that depend on it are blocked.
  */
 export async function pushChanges(
-  { database, logger, getCurrentTime }: Pick<Dependencies, 'database' | 'logger' | 'getCurrentTime'>,
+  {
+    database,
+    logger,
+    getCurrentTime,
+  }: Pick<Dependencies, 'database' | 'logger' | 'getCurrentTime'>,
   user: Actor,
   { deviceId, changes }: PushRequest,
 ): Promise<PushResponse> {
@@ -26,7 +30,8 @@ export async function pushChanges(
     (change.entity === 'statusTransition' && appraisalIdsWithRejection.has(change.appraisalId));
 
   async function settleChange(change: Change): Promise<ChangeResult | null> {
-    if (isBlocked(change)) return { id: change.id, status: 'blocked', code: 'earlier_change_failed' };
+    if (isBlocked(change))
+      return { id: change.id, status: 'blocked', code: 'earlier_change_failed' };
     try {
       const { result, appraisal } = await runTransaction(database, (transaction) =>
         processChange(transaction, change, { user, deviceId, now: getCurrentTime() }),

@@ -45,8 +45,16 @@ const envelopeShape = {
   editedAt: instantSchema,
 };
 
-function defineUpsert<Entity extends string, Payload extends z.ZodType>(entity: Entity, payload: Payload) {
-  return z.object({ ...envelopeShape, entity: z.literal(entity), op: z.literal('upsert'), payload });
+function defineUpsert<Entity extends string, Payload extends z.ZodType>(
+  entity: Entity,
+  payload: Payload,
+) {
+  return z.object({
+    ...envelopeShape,
+    entity: z.literal(entity),
+    op: z.literal('upsert'),
+    payload,
+  });
 }
 
 function defineDeletion<Entity extends string>(entity: Entity) {
@@ -61,7 +69,10 @@ const changeSchema = z
     defineUpsert('location', locationSchema.strict()),
     defineUpsert('photo', photoSchema.omit({ id: true, order: true, remoteKey: true }).strict()),
     defineDeletion('photo'),
-    defineUpsert('photoDetails', photoSchema.pick({ caption: true, category: true }).partial().strict()),
+    defineUpsert(
+      'photoDetails',
+      photoSchema.pick({ caption: true, category: true }).partial().strict(),
+    ),
     defineUpsert(
       'photoOrder',
       z.strictObject({

@@ -87,11 +87,16 @@ describe('revocation', () => {
 
   function changePassword({ user, accessToken }: Session, overrides = {}) {
     const body = { currentPassword: user.password, newPassword: 'another long password' };
-    return createClient(accessToken).post('/auth/password').send({ ...body, ...overrides });
+    return createClient(accessToken)
+      .post('/auth/password')
+      .send({ ...body, ...overrides });
   }
 
   it.each([
-    ['logout', ({ refreshToken }: Session) => createClient().post('/auth/logout').send({ refreshToken })],
+    [
+      'logout',
+      ({ refreshToken }: Session) => createClient().post('/auth/logout').send({ refreshToken }),
+    ],
     ['deactivation', ({ user }: Session) => fixtures.deactivateUser(user.id)],
     ['a password change', changePassword],
   ])('refuses both tokens after %s', async (_name, revokeTokens) => {

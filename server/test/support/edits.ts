@@ -7,7 +7,13 @@ type Target = Pick<AppraisalSummary, 'id' | 'version' | 'status' | 'reviewRound'
 
 export function buildChange(appraisal: Pick<Target, 'id' | 'version'>, edit: Edit): Change {
   const editedAt = new Date().toISOString();
-  return { ...edit, id: randomUUID(), appraisalId: appraisal.id, baseVersion: appraisal.version, editedAt };
+  return {
+    ...edit,
+    id: randomUUID(),
+    appraisalId: appraisal.id,
+    baseVersion: appraisal.version,
+    editedAt,
+  };
 }
 
 export function buildFormEdit(

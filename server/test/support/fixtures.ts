@@ -2,12 +2,22 @@ import { randomUUID } from 'node:crypto';
 
 import { desc, eq } from 'drizzle-orm';
 
-import { cancelAppraisal, deliverAppraisal, reassignAppraisal } from '../../src/appraisals/lifecycle';
+import {
+  cancelAppraisal,
+  deliverAppraisal,
+  reassignAppraisal,
+} from '../../src/appraisals/lifecycle';
 import { loadFullAppraisals } from '../../src/appraisals/records';
 import { startSession } from '../../src/auth/service';
 import { deleteUserSessions, type UserRow } from '../../src/auth/queries';
 import { createUser, deactivateUser } from '../../src/auth/users';
-import { appraisals, banks, formTemplates, notifications, stageEvents } from '../../src/database/schema';
+import {
+  appraisals,
+  banks,
+  formTemplates,
+  notifications,
+  stageEvents,
+} from '../../src/database/schema';
 import type { Dependencies } from '../../src/dependencies';
 import type { AppraisalStatus, PropertyType, UserRole } from '../../src/domain/appraisal';
 import { buildSearchText } from '../../src/domain/search/searchText';
@@ -28,11 +38,19 @@ export function createFixtures(dependencies: Dependencies, baseUrl: string) {
   let sequence = 0;
 
   async function createBank(overrides: Partial<TestBank> = {}) {
-    const bank = { code: `BANK${++sequence}`, name: 'Banco del Litoral', countryCode: 'CO', ...overrides };
+    const bank = {
+      code: `BANK${++sequence}`,
+      name: 'Banco del Litoral',
+      countryCode: 'CO',
+      ...overrides,
+    };
     return (await database.insert(banks).values(bank).returning())[0]!;
   }
 
-  async function createTestUser(role: UserRole, overrides: Partial<UserRow> = {}): Promise<TestUser> {
+  async function createTestUser(
+    role: UserRole,
+    overrides: Partial<UserRow> = {},
+  ): Promise<TestUser> {
     const user = await createUser(database, {
       email: `${role}-${randomUUID()}@lindero.test`,
       name: `Test ${role} ${++sequence}`,
@@ -47,14 +65,21 @@ export function createFixtures(dependencies: Dependencies, baseUrl: string) {
   }
 
   /** Publishes a bank's template: four simple fields unless `overrides` has others. */
-  async function createTemplate(bank: TestBank, propertyType: PropertyType = 'house', overrides = {}) {
+  async function createTemplate(
+    bank: TestBank,
+    propertyType: PropertyType = 'house',
+    overrides = {},
+  ) {
     const definition = buildTestTemplate(propertyType, overrides);
     const row = { bankId: bank.id, propertyType, version: ++sequence, definition };
     return (await database.insert(formTemplates).values(row).returning())[0]!;
   }
 
   /** Inserts one assigned appraisal per item of `rows`, each newer than the last. Returns the ids. */
-  async function createAppraisals({ appraiser, bank, ...shared }: AppraisalOptions, rows: AppraisalColumns[]) {
+  async function createAppraisals(
+    { appraiser, bank, ...shared }: AppraisalOptions,
+    rows: AppraisalColumns[],
+  ) {
     const templateId = shared.templateId ?? (await createTemplate(bank, shared.propertyType)).id;
     const values = rows.map((columns, index) => {
       const createdAt = new Date(Date.now() - (rows.length - index) * 10).toISOString();
@@ -82,7 +107,13 @@ export function createFixtures(dependencies: Dependencies, baseUrl: string) {
       await database.insert(appraisals).values(batch);
       await database
         .insert(stageEvents)
-        .values(batch.map((row) => ({ appraisalId: row.id, stage: 'assigned' as const, at: row.createdAt })));
+        .values(
+          batch.map((row) => ({
+            appraisalId: row.id,
+            stage: 'assigned' as const,
+            at: row.createdAt,
+          })),
+        );
     }
     return values.map((row) => row.id);
   }
@@ -103,7 +134,11 @@ export function createFixtures(dependencies: Dependencies, baseUrl: string) {
     countryCode = 'CO',
     template = {},
     ...columns
-  }: Omit<AppraisalColumns, 'status'> & { status?: AppraisalStatus; countryCode?: string; template?: object } = {}) {
+  }: Omit<AppraisalColumns, 'status'> & {
+    status?: AppraisalStatus;
+    countryCode?: string;
+    template?: object;
+  } = {}) {
     const bank = await createBank({ countryCode });
     const appraiser = await createTestUser('appraiser');
     const specialist = await createTestUser('specialist');

@@ -3,7 +3,11 @@ import { buildChange } from './edits';
 import type { TestUser } from './fixtures';
 import { createAuthenticatedClient } from './testServer';
 
-export async function postChanges(user: TestUser, changes: (Change | object)[], deviceId = 'phone') {
+export async function postChanges(
+  user: TestUser,
+  changes: (Change | object)[],
+  deviceId = 'phone',
+) {
   const client = await createAuthenticatedClient(user);
   return client.post('/sync').send({ deviceId, changes });
 }

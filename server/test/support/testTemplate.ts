@@ -3,7 +3,16 @@ import type { TemplateField } from '../../src/domain/forms/template';
 import { templateDefinitionSchema } from '../../src/templates/schemas';
 
 export function buildField(key: string, overrides: Partial<TemplateField> = {}): TemplateField {
-  return { key, label: key, type: 'text', required: false, options: null, min: null, max: null, ...overrides };
+  return {
+    key,
+    label: key,
+    type: 'text',
+    required: false,
+    options: null,
+    min: null,
+    max: null,
+    ...overrides,
+  };
 }
 
 const TEST_FIELDS = [

@@ -12,7 +12,9 @@ async function editConcurrently(...edits: [string, Record<string, string>, strin
   const { appraiser, appraisal } = await fixtures.createScenario();
   const results = [];
   for (const [deviceId, values, editedAt] of edits) {
-    results.push(await postEdit(appraiser, appraisal, buildFormEdit(appraisal, values, editedAt), deviceId));
+    results.push(
+      await postEdit(appraiser, appraisal, buildFormEdit(appraisal, values, editedAt), deviceId),
+    );
   }
   return { appraiser, results, appraisal: await fixtures.getAppraisal(appraisal.id) };
 }
@@ -30,14 +32,17 @@ describe('concurrent form edits', () => {
   it.each([
     ['first', [LATER, EARLIER], 'phone'],
     ['last', [EARLIER, LATER], 'tablet'],
-  ])('keep the newest value when it arrives %s', async (_order, [phoneTime, tabletTime], expected) => {
-    const { appraisal } = await editConcurrently(
-      ['phone', { notes: 'phone' }, phoneTime!],
-      ['tablet', { notes: 'tablet' }, tabletTime!],
-    );
+  ])(
+    'keep the newest value when it arrives %s',
+    async (_order, [phoneTime, tabletTime], expected) => {
+      const { appraisal } = await editConcurrently(
+        ['phone', { notes: 'phone' }, phoneTime!],
+        ['tablet', { notes: 'tablet' }, tabletTime!],
+      );
 
-    expect(appraisal.formData.notes).toBe(expected);
-  });
+      expect(appraisal.formData.notes).toBe(expected);
+    },
+  );
 
   it('report both values in the history and in a notification', async () => {
     const { appraiser, appraisal } = await editConcurrently(

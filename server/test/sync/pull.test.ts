@@ -34,14 +34,22 @@ describe('GET /sync/manifest/:month', () => {
     const { appraiser, appraisal } = await fixtures.createScenario({ createdAt: MARCH });
     await fixtures.createScenario({ createdAt: MARCH });
 
-    const response = await (await createAuthenticatedClient(appraiser)).get('/sync/manifest/2026-03');
+    const response = await (
+      await createAuthenticatedClient(appraiser)
+    ).get('/sync/manifest/2026-03');
 
-    expect(response.body.revisions).toEqual([{ id: appraisal.id, revisionId: appraisal.revisionId }]);
+    expect(response.body.revisions).toEqual([
+      { id: appraisal.id, revisionId: appraisal.revisionId },
+    ]);
   });
 });
 
 describe('POST /sync/records', () => {
-  async function pullRecord(status: 'visited' | 'returned' | 'delivered', role: 'appraiser' | 'bankUser', isWhole = false) {
+  async function pullRecord(
+    status: 'visited' | 'returned' | 'delivered',
+    role: 'appraiser' | 'bankUser',
+    isWhole = false,
+  ) {
     const scenario = await fixtures.createScenario({ status });
     const ids = [scenario.appraisal.id];
     const client = await createAuthenticatedClient(scenario[role]);

@@ -17,7 +17,10 @@ describe('POST /sync', () => {
     const { appraiser, appraisal } = await fixtures.createScenario();
     const edits = [buildFormEdit(appraisal, { notes: 'Esquinero' }), buildVisitEdit()];
 
-    const response = await postChanges(appraiser, edits.map((edit) => buildChange(appraisal, edit)));
+    const response = await postChanges(
+      appraiser,
+      edits.map((edit) => buildChange(appraisal, edit)),
+    );
 
     expect(response.body.appraisals).toEqual([await fixtures.getAppraisal(appraisal.id)]);
   });
@@ -26,7 +29,10 @@ describe('POST /sync', () => {
     const { appraiser, appraisal } = await fixtures.createScenario();
     const edits = ['first', 'second'].map((notes) => buildFormEdit(appraisal, { notes }));
 
-    await postChanges(appraiser, edits.map((edit) => buildChange(appraisal, edit)));
+    await postChanges(
+      appraiser,
+      edits.map((edit) => buildChange(appraisal, edit)),
+    );
 
     expect((await fixtures.getAppraisal(appraisal.id)).formData).toEqual({ notes: 'second' });
   });
@@ -46,7 +52,9 @@ describe('POST /sync', () => {
 
     const responses = await Promise.all([1, 2, 3, 4].map(() => postChanges(appraiser, [change])));
 
-    expect(responses.map((response) => response.body.results[0].status)).toEqual(Array(4).fill('accepted'));
+    expect(responses.map((response) => response.body.results[0].status)).toEqual(
+      Array(4).fill('accepted'),
+    );
     expect((await fixtures.getAppraisal(appraisal.id)).version).toBe(appraisal.version + 1);
   });
 
@@ -83,7 +91,10 @@ describe('POST /sync', () => {
       buildTransitionEdit(appraisal, 'submit'),
     ];
 
-    const response = await postChanges(appraiser, edits.map((edit) => buildChange(appraisal, edit)));
+    const response = await postChanges(
+      appraiser,
+      edits.map((edit) => buildChange(appraisal, edit)),
+    );
 
     expect(response.body.results).toMatchObject([
       { status: 'blocked', code: 'file_not_uploaded' },
@@ -102,7 +113,9 @@ describe('POST /sync', () => {
   });
 
   it('rejects an approval of an earlier review round as stale', async () => {
-    const { appraiser, specialist, appraisal } = await fixtures.createScenario({ status: 'in_review' });
+    const { appraiser, specialist, appraisal } = await fixtures.createScenario({
+      status: 'in_review',
+    });
     await fixtures.applyTransition(specialist, appraisal.id, 'return');
     await fixtures.applyTransition(appraiser, appraisal.id, 'submit');
 
@@ -122,7 +135,11 @@ describe('POST /sync', () => {
   it('rejects a field that the template lacks', async () => {
     const { appraiser, appraisal } = await fixtures.createScenario();
 
-    const result = await postEdit(appraiser, appraisal, buildFormEdit(appraisal, { constructor: 'x' }));
+    const result = await postEdit(
+      appraiser,
+      appraisal,
+      buildFormEdit(appraisal, { constructor: 'x' }),
+    );
 
     expect(result.code).toBe('unknown_field');
   });
@@ -180,7 +197,10 @@ describe('late work', () => {
     const { appraiser, appraisal } = await fixtures.createScenario();
     await fixtures.cancelAppraisal(appraisal.id);
 
-    await postChanges(appraiser, [1, 2, 3].map(() => buildChange(appraisal, buildVisitEdit())));
+    await postChanges(
+      appraiser,
+      [1, 2, 3].map(() => buildChange(appraisal, buildVisitEdit())),
+    );
 
     const notifications = await fixtures.listNotifications(appraiser.id);
     expect(notifications.filter((item) => item.kind === 'change_rejected')).toMatchObject([

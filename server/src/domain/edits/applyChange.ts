@@ -19,9 +19,14 @@ function getOwnerRole(change: Change): UserRole {
  * Returns the appraisal after `change`, or why the change is refused. The server runs it as the
  * authority; the phone runs it to show queued changes over the server's copy.
  */
-export function applyChange(appraisal: FullAppraisal, change: Change, context: EditContext): EditResult {
+export function applyChange(
+  appraisal: FullAppraisal,
+  change: Change,
+  context: EditContext,
+): EditResult {
   if (getOwnerRole(change) !== context.actor.role) return { rejectionCode: 'forbidden_change' };
-  if (change.entity === 'statusTransition') return applyTransition(appraisal, change.payload, context);
+  if (change.entity === 'statusTransition')
+    return applyTransition(appraisal, change.payload, context);
   if (change.entity === 'documentReview') return applyDocumentReview(appraisal, change, context);
   if (isLockedForAppraiser(appraisal.status)) return { rejectionCode: 'appraisal_locked' };
   switch (change.entity) {

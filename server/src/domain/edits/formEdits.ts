@@ -9,11 +9,11 @@ export function applyFormEdit(
   { template }: EditContext,
 ): EditResult {
   const fieldKeys = new Set(template.fields.map((field) => field.key));
-  const formData = { ...appraisal.formData };
+  const values = new Map(Object.entries(appraisal.formData));
   for (const [fieldKey, { value }] of Object.entries(change.payload.fields)) {
     if (!fieldKeys.has(fieldKey)) return { rejectionCode: 'unknown_field' };
-    if (value === null) delete formData[fieldKey];
-    else formData[fieldKey] = value;
+    if (value === null) values.delete(fieldKey);
+    else values.set(fieldKey, value);
   }
-  return { ...appraisal, formData };
+  return { ...appraisal, formData: Object.fromEntries(values) };
 }

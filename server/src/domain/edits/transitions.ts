@@ -67,7 +67,10 @@ export function applyTransition(
   request: TransitionRequest,
   context: EditContext,
 ): EditResult {
-  if (request.expectedStatus !== appraisal.status || request.reviewRound !== appraisal.reviewRound) {
+  if (
+    request.expectedStatus !== appraisal.status ||
+    request.reviewRound !== appraisal.reviewRound
+  ) {
     return { rejectionCode: 'stale_transition' };
   }
   const comment = request.comment?.trim() || null;

@@ -26,7 +26,8 @@ function replaceVisits(
   };
   if (result.status === 'assigned' && currentVisit) result = enterStage(result, 'scheduled', cause);
   if (result.status === 'scheduled' && doneVisit) result = enterStage(result, 'visited', cause);
-  if (result.status === 'scheduled' && !currentVisit) result = enterStage(result, 'assigned', cause);
+  if (result.status === 'scheduled' && !currentVisit)
+    result = enterStage(result, 'assigned', cause);
   return result;
 }
 
@@ -46,8 +47,8 @@ export function applyVisitEdit(
 }
 
 export function cancelPlannedVisits(appraisal: FullAppraisal, at: string): FullAppraisal {
-  const visits = appraisal.visits.map(
-    (visit): Visit => (visit.status === 'planned' ? { ...visit, status: 'cancelled' } : visit),
+  const visits = appraisal.visits.map((visit): Visit =>
+    visit.status === 'planned' ? { ...visit, status: 'cancelled' } : visit,
   );
   return replaceVisits(appraisal, visits, { actor: null, at });
 }
