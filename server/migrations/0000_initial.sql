@@ -1,3 +1,4 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 CREATE TYPE "public"."appraisal_status" AS ENUM('assigned', 'scheduled', 'visited', 'in_review', 'returned', 'approved', 'delivered');--> statement-breakpoint
 CREATE TYPE "public"."document_type" AS ENUM('deed', 'tax_record', 'plan', 'id', 'other');--> statement-breakpoint
 CREATE TYPE "public"."location_source" AS ENUM('gps', 'adjusted', 'manual');--> statement-breakpoint
@@ -288,6 +289,8 @@ CREATE INDEX "visits_starts_at" ON "visits" USING btree ("starts_at");--> statem
 CREATE INDEX "appraisals_appraiser_newest" ON "appraisals" USING btree ("appraiser_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "appraisals_specialist_newest" ON "appraisals" USING btree ("specialist_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "appraisals_bank_newest" ON "appraisals" USING btree ("bank_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "appraisals_open" ON "appraisals" USING btree ("status","created_at","id") WHERE "appraisals"."status" <> 'delivered';--> statement-breakpoint
+CREATE INDEX "appraisals_search" ON "appraisals" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "rejected_changes_appraisal" ON "rejected_changes" USING btree ("appraisal_id","entity_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_newest" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint

@@ -2,10 +2,12 @@ import { USER_ROLES } from '../domain/appraisal';
 import { defineRoute } from '../http/defineRoute';
 import { ApiError } from '../http/errors';
 import { idParamsSchema } from '../http/schemas';
+import { listAppraisalsRoute } from './listRoute';
 import { loadRecordsForUser } from './records';
 import { appraisalRecordSchema } from './schemas';
 
 export const appraisalRoutes = [
+  listAppraisalsRoute,
   defineRoute({
     method: 'get',
     path: '/appraisals/:id',

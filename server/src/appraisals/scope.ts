@@ -4,7 +4,7 @@ import { appraisals, formerAssignees } from '../database/schema';
 import type { UserRole } from '../domain/appraisal';
 
 /** A user, or placeholders for one in a prepared query. */
-interface ScopeOwner {
+export interface ScopeOwner {
   role: UserRole;
   id: string | Placeholder;
   bankId: string | Placeholder | null;

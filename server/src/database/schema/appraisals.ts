@@ -90,6 +90,10 @@ export const appraisals = pgTable(
     index('appraisals_appraiser_newest').on(table.appraiserId, table.createdAt, table.id),
     index('appraisals_specialist_newest').on(table.specialistId, table.createdAt, table.id),
     index('appraisals_bank_newest').on(table.bankId, table.createdAt, table.id),
+    index('appraisals_open')
+      .on(table.status, table.createdAt, table.id)
+      .where(sql`${table.status} <> 'delivered'`),
+    index('appraisals_search').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );
 

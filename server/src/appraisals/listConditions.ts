@@ -1,0 +1,50 @@
+import { and, eq, isNull, like, lt, or, sql, type SQL } from 'drizzle-orm';
+
+import { appraisals } from '../database/schema';
+import type { ListCriteria, ListPosition } from '../domain/appraisalList';
+import type { SearchPattern, SearchQuery } from '../domain/search/searchQuery';
+import { buildScopeCondition, type ScopeOwner } from './scope';
+
+// The literal lets PostgreSQL use the partial index appraisals_open.
+const IS_OPEN = sql`${appraisals.status} <> 'delivered'`;
+
+export const HAS_OPEN_DUE_DATE = sql`(${IS_OPEN} and ${appraisals.dueDate} is not null)`;
+
+/** Splits the user's scope into parts that each are one range of an index ordered by creation. */
+export function listScopeRanges(user: ScopeOwner): SQL[] {
+  const scope = buildScopeCondition(user);
+  if (user.role !== 'specialist') return [scope];
+  return [eq(appraisals.specialistId, user.id), isNull(appraisals.specialistId)].map(
+    (range) => sql`${range} and ${scope}`,
+  );
+}
+
+export function buildFilterCondition(criteria: ListCriteria): SQL | undefined {
+  const { status, bankId, propertyType, overdueOn } = criteria;
+  return and(
+    status ? eq(appraisals.status, status) : undefined,
+    bankId ? eq(appraisals.bankId, bankId) : undefined,
+    propertyType ? eq(appraisals.propertyType, propertyType) : undefined,
+    overdueOn ? and(IS_OPEN, lt(appraisals.dueDate, overdueOn)) : undefined,
+  );
+}
+
+function buildPatternsCondition(patterns: SearchPattern[]): SQL | undefined {
+  return and(...patterns.map((pattern) => like(appraisals.searchText, `%${pattern.join('%')}%`)));
+}
+
+export function buildSearchCondition(query: SearchQuery): SQL {
+  const alternatives = query.alternatives.map((patterns) =>
+    buildPatternsCondition([...query.commonPatterns, ...patterns]),
+  );
+  return or(...alternatives) ?? sql`false`;
+}
+
+export function buildOlderCondition(position: Record<'createdAt' | 'id', unknown>): SQL {
+  return sql`(${appraisals.createdAt}, ${appraisals.id}) < (${position.createdAt}, ${position.id})`;
+}
+
+export function buildLaterDueCondition(position: ListPosition): SQL {
+  return sql`(${appraisals.dueDate} > ${position.dueDate}
+    or (${appraisals.dueDate} = ${position.dueDate} and ${buildOlderCondition(position)}))`;
+}
