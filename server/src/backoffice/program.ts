@@ -2,6 +2,7 @@ import { Command } from 'commander';
 
 import type { CommandContext } from './commandContext';
 import { addAccountCommands } from './commands/accountCommands';
+import { addAppraisalCommands } from './commands/appraisalCommands';
 import { addSpreadsheetCommands } from './commands/spreadsheetCommands';
 
 /** A usage error or --help makes parseAsync throw a CommanderError after printing. */
@@ -16,5 +17,6 @@ export function createProgram(context: CommandContext): Command {
     });
   addAccountCommands(program, context);
   addSpreadsheetCommands(program, context);
+  addAppraisalCommands(program, context);
   return program;
 }
