@@ -3,8 +3,10 @@ import { createBank } from '../../server/src/backoffice/banks';
 import type { DatabasePool } from '../../server/src/database/connection';
 import type { UserRole } from '../../server/src/domain/appraisal';
 import { setExchangeRate } from '../../server/src/exchangeRates/service';
+import { publishTemplate } from '../../server/src/templates/service';
 import { COUNTRY_SAMPLES } from '../../server/test/support/formSamples';
 import { DEMO_BANKS, MAIN_BANK } from './assignments';
+import { buildBankHouseTemplate } from './bankTemplate';
 import { TEST_LOGINS, TEST_PASSWORD, type TestLogin } from './logins';
 
 export type DemoUser = Awaited<ReturnType<typeof createUser>>;
@@ -24,6 +26,7 @@ const OTHER_APPRAISER: TestLogin = {
 /** Creates the banks with their templates and exchange rates, and the users. */
 export async function createAccounts(database: DatabasePool, now: Date): Promise<DemoUsers> {
   const mainBank = await createBank(database, MAIN_BANK);
+  await publishTemplate(database, buildBankHouseTemplate(), { bankId: mainBank.id });
   for (const bank of DEMO_BANKS.filter((item) => item !== MAIN_BANK)) {
     await createBank(database, bank);
     const rate = COUNTRY_SAMPLES[bank.countryCode]?.secondaryRate;

@@ -2,8 +2,7 @@ import { addDays, addMinutes, startOfDay } from 'date-fns';
 
 import type { Scenario } from './assignments';
 
-const STEPS = ['assign', 'schedule', 'visit', 'submit', 'decide', 'resubmit', 'deliver'] as const;
-type Step = (typeof STEPS)[number];
+type Step = 'assign' | 'schedule' | 'visit' | 'submit' | 'decide' | 'resubmit' | 'deliver';
 
 export type Timeline = Record<Step | 'due', Date>;
 

@@ -85,5 +85,5 @@ export function getPalette(variant: number): Palette {
 }
 
 export function getSkyColors(variant: number): readonly [string, string] {
-  return selectCyclic(SKIES, variant);
+  return selectCyclic<readonly [string, string]>(SKIES, variant);
 }
