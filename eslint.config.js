@@ -110,6 +110,11 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
+    // These run on Node, where Metro does not inline process.env.
+    files: ['app.config.ts', 'bench/**', 'dev/scripts/**', 'dev/seed/**', 'e2e/**', 'scripts/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     // jest.mock factories are hoisted above imports, so they load modules with require.
     files: ['test/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -3,7 +3,8 @@ import { I18nextProvider } from 'react-i18next';
 
 import { createFormatter, type Formatter } from '@/lib/format/createFormatter';
 import { createI18n } from '@/lib/i18n/createI18n';
-import { findLanguage, findRegion, type Language } from '@/lib/i18n/language';
+import { findLanguage, findRegion } from '@/lib/i18n/language';
+import type { Language } from '@domain/countries';
 
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';

@@ -5,24 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/context/ThemeContext';
 import type { AppraisalStatus } from '@domain/appraisal';
-
-export const STAGE_COUNT = 6;
-
-/** Returned and approved are the two outcomes of one stage. */
-export const STAGE_NUMBERS: Record<AppraisalStatus, number> = {
-  assigned: 1,
-  scheduled: 2,
-  visited: 3,
-  in_review: 4,
-  returned: 5,
-  approved: 5,
-  delivered: 6,
-};
+import { getStageNumber, STAGE_COUNT } from '@domain/status';
 
 export function StageBar({ status }: { status: AppraisalStatus }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const stage = STAGE_NUMBERS[status];
+  const stage = getStageNumber(status);
 
   function getSegmentColor(segmentNumber: number): string {
     if (segmentNumber > stage) return colors.divider;

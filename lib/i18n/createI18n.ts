@@ -8,7 +8,7 @@ import { es } from '@/locales/es';
 import { pt } from '@/locales/pt';
 import { getVocabulary } from '@/locales/vocabulary';
 
-import type { Language } from './language';
+import type { Language } from '@domain/countries';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

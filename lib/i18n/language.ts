@@ -1,5 +1,4 @@
-export const LANGUAGES = ['es', 'pt', 'en'] as const;
-export type Language = (typeof LANGUAGES)[number];
+import { type Language, LANGUAGES } from '@domain/countries';
 
 /** Returns the supported language of a BCP 47 tag, or null. */
 export function findLanguage(localeTag: string | null): Language | null {

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { AppStack } from '@/components/navigation/AppStack';
+
+export default function AccountLayout(): ReactNode {
+  return <AppStack />;
+}
