@@ -34,10 +34,7 @@ function buildPatternsCondition(patterns: SearchPattern[]): SQL | undefined {
 }
 
 export function buildSearchCondition(query: SearchQuery): SQL {
-  const alternatives = query.alternatives.map((patterns) =>
-    buildPatternsCondition([...query.commonPatterns, ...patterns]),
-  );
-  return or(...alternatives) ?? sql`false`;
+  return or(...query.alternatives.map(buildPatternsCondition)) ?? sql`false`;
 }
 
 export function buildOlderCondition(position: Record<'createdAt' | 'id', unknown>): SQL {

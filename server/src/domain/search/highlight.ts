@@ -1,7 +1,7 @@
 import { getSerialNumberTerm, hasIdentifierFragment } from './searchQuery';
 import type { QueryTerms } from './searchQuery';
 import { NUMBER_TERMINATOR, listTermsByToken } from './searchText';
-import { joinTokens, removeLeadingZeros, splitTokens } from './tokens';
+import { joinTokens, joinUnpaddedTokens, removeLeadingZeros, splitTokens } from './tokens';
 import type { Token } from './tokens';
 
 /** Offsets in the displayed text; endIndex is exclusive. */
@@ -81,6 +81,9 @@ function findFragmentIndexes(tokens: Token[], fragment: string): number[] {
 /** The parts of a code, tax id or loan number that the query matches. */
 export function listIdentifierHighlights(text: string, queryTerms: QueryTerms): TextRange[] {
   const tokens = splitTokens(text);
+  if (joinUnpaddedTokens(tokens) === queryTerms.identifier) {
+    return mergeMatchedTokens(tokens, new Set(tokens.keys()));
+  }
   if (hasIdentifierFragment(queryTerms)) {
     return mergeMatchedTokens(tokens, new Set(findFragmentIndexes(tokens, queryTerms.identifier)));
   }

@@ -12,8 +12,6 @@ export type SearchPattern = string[];
 
 /** A record matches when it has every pattern of at least one alternative. */
 export interface SearchQuery {
-  /** Patterns that belong to every alternative. */
-  commonPatterns: SearchPattern[];
   /** Empty when nothing can match. */
   alternatives: SearchPattern[][];
 }
@@ -112,22 +110,33 @@ function buildWordPatterns(words: string[]): SearchPattern[] {
   return [...new Set(words)].sort((a, b) => b.length - a.length).map((word) => [` ${word}`]);
 }
 
-function listNumberAlternatives(terms: QueryTerms): SearchPattern[][] {
-  const addressNumbers = [...terms.numbers.map((number) => ` ${number}`), IDENTIFIER_DELIMITER];
-  const alternatives = [[addressNumbers, ...buildWordPatterns(terms.attachedWords)]];
+/** Matches the address, locality and client name only: "av 68" must not match "AV-" in a code. */
+function buildTextPatterns({ words, attachedWords, numbers }: QueryTerms): SearchPattern[] {
+  const numberPatterns = numbers.length > 0 ? [numbers.map((number) => ` ${number}`)] : [];
+  return [...numberPatterns, ...buildWordPatterns([...words, ...attachedWords])].map((pattern) => [
+    ...pattern,
+    IDENTIFIER_DELIMITER,
+  ]);
+}
+
+function buildIdentifierPattern(terms: QueryTerms): SearchPattern | null {
+  if (hasIdentifierFragment(terms)) return [terms.identifier];
   const serialNumberTerm = getSerialNumberTerm(terms);
-  if (hasIdentifierFragment(terms)) alternatives.push([[terms.identifier]]);
-  else if (serialNumberTerm) alternatives.push([[` ${serialNumberTerm}`]]);
-  return alternatives;
+  return serialNumberTerm ? [` ${serialNumberTerm}`] : null;
 }
 
 /** Returns null for a blank queryText, which filters nothing. Punctuation alone matches nothing. */
 export function parseSearchQuery(queryText: string): SearchQuery | null {
   if (queryText.trim() === '') return null;
   const terms = splitQueryTerms(queryText);
-  const commonPatterns = buildWordPatterns(terms.words);
-  if (terms.numbers.length > 0) {
-    return { commonPatterns, alternatives: listNumberAlternatives(terms) };
+  const wordPatterns = buildWordPatterns(terms.words);
+  // A single word may be the start of an identifier as well.
+  if (terms.numbers.length === 0 && wordPatterns.length <= 1) {
+    return { alternatives: wordPatterns.map((pattern) => [pattern]) };
   }
-  return { commonPatterns: [], alternatives: commonPatterns.length > 0 ? [commonPatterns] : [] };
+
+  const alternatives = [buildTextPatterns(terms)];
+  const identifierPattern = buildIdentifierPattern(terms);
+  if (identifierPattern) alternatives.push([identifierPattern, ...wordPatterns]);
+  return { alternatives };
 }

@@ -1,5 +1,11 @@
 import { listEquivalentWords } from './abbreviations';
-import { followsApostrophe, joinTokens, removeLeadingZeros, splitTokens } from './tokens';
+import {
+  followsApostrophe,
+  joinTokens,
+  joinUnpaddedTokens,
+  removeLeadingZeros,
+  splitTokens,
+} from './tokens';
 import type { Token } from './tokens';
 
 export interface SearchableFields {
@@ -61,10 +67,9 @@ export function listTermsByToken(tokens: Token[], countryCode: string): string[]
 /** "AV-2027-0142" is also found as "AV-2027-142" and by its number alone. */
 function listCodeTerms(code: string): string[] {
   const tokens = splitTokens(code);
-  const unpaddedCode = tokens.map((token) => removeLeadingZeros(token.text)).join('');
   const serialNumbers = tokens.filter((token) => token.isNumber).slice(-1);
   return [
-    ...new Set([joinTokens(tokens), unpaddedCode]),
+    ...new Set([joinTokens(tokens), joinUnpaddedTokens(tokens)]),
     ...serialNumbers.map((token) => formatNumberTerm(token.text)),
   ];
 }

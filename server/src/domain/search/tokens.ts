@@ -50,6 +50,11 @@ export function joinTokens(tokens: Token[]): string {
   return tokens.map((token) => token.text).join('');
 }
 
+/** "AV-2027-0142" becomes "av2027142". */
+export function joinUnpaddedTokens(tokens: Token[]): string {
+  return tokens.map((token) => removeLeadingZeros(token.text)).join('');
+}
+
 export function followsApostrophe(token: Token): boolean {
   return !token.isNumber && token.separator === "'";
 }
