@@ -120,9 +120,12 @@ function buildTextPatterns({ words, attachedWords, numbers }: QueryTerms): Searc
 }
 
 function buildIdentifierPattern(terms: QueryTerms): SearchPattern | null {
-  if (hasIdentifierFragment(terms)) return [terms.identifier];
+  if (hasIdentifierFragment(terms)) {
+    // Joined numbers may be in the address too: "1.250" finds "Rua Augusta 1250".
+    return terms.numbers.length > 1 ? [terms.identifier] : [IDENTIFIER_DELIMITER, terms.identifier];
+  }
   const serialNumberTerm = getSerialNumberTerm(terms);
-  return serialNumberTerm ? [` ${serialNumberTerm}`] : null;
+  return serialNumberTerm ? [IDENTIFIER_DELIMITER, ` ${serialNumberTerm}`] : null;
 }
 
 /** Returns null for a blank queryText, which filters nothing. Punctuation alone matches nothing. */
