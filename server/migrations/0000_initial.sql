@@ -290,9 +290,12 @@ CREATE INDEX "appraisals_appraiser_newest" ON "appraisals" USING btree ("apprais
 CREATE INDEX "appraisals_specialist_newest" ON "appraisals" USING btree ("specialist_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "appraisals_bank_newest" ON "appraisals" USING btree ("bank_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "appraisals_open" ON "appraisals" USING btree ("status","created_at","id") WHERE "appraisals"."status" <> 'delivered';--> statement-breakpoint
+CREATE INDEX "appraisals_bank_status" ON "appraisals" USING btree ("bank_id","status") WHERE not "appraisals"."deleted";--> statement-breakpoint
+CREATE INDEX "appraisals_bank_status_change" ON "appraisals" USING btree ("bank_id","status_changed_at");--> statement-breakpoint
 CREATE INDEX "appraisals_search" ON "appraisals" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "rejected_changes_appraisal" ON "rejected_changes" USING btree ("appraisal_id","entity_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_newest" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_user_unread" ON "notifications" USING btree ("user_id","created_at","id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication" ON "notifications" USING btree ("user_id","deduplication_key") WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint
 -- PDF, JPEG and PNG data is already compressed, so TOAST compression would only cost time.
 ALTER TABLE "media_chunks" ALTER COLUMN "data" SET STORAGE EXTERNAL;

@@ -1,6 +1,7 @@
 import { deleteExpiredSessions } from './auth/queries';
 import type { Dependencies } from './dependencies';
 import { deleteAbandonedFiles } from './media/queries';
+import { createVisitReminders } from './notifications/visitReminders';
 
 interface Job {
   name: string;
@@ -9,9 +10,15 @@ interface Job {
   run: (dependencies: Dependencies) => Promise<unknown>;
 }
 
-const HOUR_MS = 60 * 60 * 1000;
+const MINUTE_MS = 60 * 1000;
+const HOUR_MS = 60 * MINUTE_MS;
 
 const JOBS: Job[] = [
+  {
+    name: 'createVisitReminders',
+    intervalMs: MINUTE_MS,
+    run: ({ database, getCurrentTime }) => createVisitReminders(database, getCurrentTime()),
+  },
   {
     name: 'deleteExpiredSessions',
     intervalMs: HOUR_MS,

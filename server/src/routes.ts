@@ -3,8 +3,10 @@ import { authRoutes } from './auth/routes';
 import type { Route } from './http/defineRoute';
 import { healthRoute } from './http/healthRoute';
 import { mediaRoutes } from './media/routes';
+import { notificationRoutes } from './notifications/routes';
 import { syncRoutes } from './sync/routes';
 import { templateRoutes } from './templates/routes';
+import { trackingRoutes } from './tracking/routes';
 
 export const ROUTES: Route[] = [
   healthRoute,
@@ -13,4 +15,6 @@ export const ROUTES: Route[] = [
   ...mediaRoutes,
   ...templateRoutes,
   ...syncRoutes,
+  ...notificationRoutes,
+  ...trackingRoutes,
 ];

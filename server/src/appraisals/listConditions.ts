@@ -19,13 +19,17 @@ export function listScopeRanges(user: ScopeOwner): SQL[] {
   );
 }
 
+export function buildOverdueCondition(today: string): SQL | undefined {
+  return and(IS_OPEN, lt(appraisals.dueDate, today));
+}
+
 export function buildFilterCondition(criteria: ListCriteria): SQL | undefined {
   const { status, bankId, propertyType, overdueOn } = criteria;
   return and(
     status ? eq(appraisals.status, status) : undefined,
     bankId ? eq(appraisals.bankId, bankId) : undefined,
     propertyType ? eq(appraisals.propertyType, propertyType) : undefined,
-    overdueOn ? and(IS_OPEN, lt(appraisals.dueDate, overdueOn)) : undefined,
+    overdueOn ? buildOverdueCondition(overdueOn) : undefined,
   );
 }
 

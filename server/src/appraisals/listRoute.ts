@@ -6,14 +6,11 @@ import { PAGE_SIZE } from '../domain/limits';
 import { MAX_SEARCH_QUERY_LENGTH } from '../domain/search/searchQuery';
 import { defineRoute } from '../http/defineRoute';
 import { parseInput } from '../http/input';
-import { idSchema, instantSchema } from '../http/schemas';
+import { dateSchema, idSchema, instantSchema } from '../http/schemas';
 import { listAppraisals } from './listQueries';
 import { appraisalSummarySchema } from './schemas';
 
 const MAX_PAGE_SIZE = 100;
-
-// PostgreSQL has no year 0.
-const dateSchema = z.iso.date().refine((date) => !date.startsWith('0000'), 'Invalid year');
 
 const listQuerySchema = z.object({
   cursor: z.string().optional().meta({ description: 'nextCursor of the previous page' }),

@@ -21,6 +21,9 @@ export const MIN_PHOTO_COUNT = 6;
 export const MIN_VISIT_DURATION_MIN = 5;
 export const MAX_VISIT_DURATION_MIN = 24 * 60;
 
+/** A less accurate reading is accepted with a warning. */
+export const MAX_GPS_ACCURACY_M = 50;
+
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 200;
 

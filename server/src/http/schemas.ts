@@ -13,6 +13,9 @@ export const instantSchema = z.iso
   .refine((text) => /^(19|2\d)/.test(text), 'The year must be between 1900 and 2999')
   .overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString()));
 
+// PostgreSQL has no year 0.
+export const dateSchema = z.iso.date().refine((date) => !date.startsWith('0000'), 'Invalid year');
+
 /** Input comes from JSON.parse, so it needs no further check to be a JSON value. */
 export const jsonValueSchema = z.custom<JsonValue>((value) => value !== undefined);
 

@@ -93,6 +93,10 @@ export const appraisals = pgTable(
     index('appraisals_open')
       .on(table.status, table.createdAt, table.id)
       .where(sql`${table.status} <> 'delivered'`),
+    index('appraisals_bank_status')
+      .on(table.bankId, table.status)
+      .where(sql`not ${table.deleted}`),
+    index('appraisals_bank_status_change').on(table.bankId, table.statusChangedAt),
     index('appraisals_search').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );

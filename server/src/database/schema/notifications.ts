@@ -25,6 +25,9 @@ export const notifications = pgTable(
   },
   (table) => [
     index('notifications_user_newest').on(table.userId, table.createdAt, table.id),
+    index('notifications_user_unread')
+      .on(table.userId, table.createdAt, table.id)
+      .where(sql`not ${table.read}`),
     uniqueIndex('notifications_deduplication')
       .on(table.userId, table.deduplicationKey)
       .where(sql`${table.deduplicationKey} is not null`),

@@ -36,7 +36,7 @@ export interface MarketApproach {
 }
 
 /** Rural land can cost less than one minor unit per m², so a small unit value keeps 4 decimals. */
-function roundUnitValue(unitValue: Big, currencyCode: string): Big {
+export function roundUnitValue(unitValue: Big, currencyCode: string): Big {
   return unitValue.lt(10) ? unitValue.round(4) : roundMoney(unitValue, currencyCode);
 }
 
@@ -83,7 +83,7 @@ function getVariationLimit(template: TemplateDefinition, formData: FormValues): 
   return percent === null ? null : new Big(percent).div(100).toFixed();
 }
 
-function getSubjectArea(template: TemplateDefinition, formData: FormValues): Big | null {
+export function getSubjectArea(template: TemplateDefinition, formData: FormValues): Big | null {
   const semanticType = findSemanticField(template, 'builtArea') ? 'builtArea' : 'landArea';
   const area = getSemanticDecimal(template, formData, semanticType);
   return area?.gt(0) ? area : null;

@@ -1,0 +1,18 @@
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+const EARTH_RADIUS_M = 6_371_008.8;
+
+const convertToRadians = (degrees: number): number => (degrees * Math.PI) / 180;
+
+/** Great-circle distance by the haversine formula. */
+export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
+  const haversine =
+    Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(convertToRadians(from.lat)) *
+      Math.cos(convertToRadians(to.lat)) *
+      Math.sin(convertToRadians(to.lng - from.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
