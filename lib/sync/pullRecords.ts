@@ -1,0 +1,83 @@
+import type { AppraisalRecord } from '@domain/appraisal';
+
+import { hasErrorCode } from '../api/apiError';
+import { appraisalRecordSchema } from '../api/appraisalSchemas';
+import { pulledRecordsSchema } from '../api/syncSchemas';
+import type { RequestBody } from '../api/types';
+import { readServerRecord } from '../database/appraisals';
+import {
+  removeAppraisal,
+  replaceServerRecord,
+  storeRecordIfNewer,
+  storeSummary,
+} from '../database/appraisalWrites';
+import { JSON_LIST, type Transaction } from '../database/localDatabase';
+import type { UserContext } from '../session/userContext';
+import { pullMissingTemplates } from './pullTemplates';
+import { keepLostEdits } from './restoredRecords';
+
+// Small enough for one response within the timeout on a slow link, and for a short write lock.
+const PULL_BATCH_SIZE = 50;
+
+/** `knownVersion` was stored before the request, so a different record that is no newer is a restore. */
+async function storePulledRecord(
+  transaction: Transaction,
+  context: UserContext,
+  record: AppraisalRecord,
+  knownVersion: number | undefined,
+): Promise<void> {
+  const local = await readServerRecord(transaction, record.id);
+  const isRestored = record.version <= (knownVersion ?? 0) && record.revisionId !== local?.revisionId;
+  if (isRestored && local?.view === 'full' && record.view === 'full') {
+    await keepLostEdits(transaction, context, local, record);
+  }
+  const newestRecord = local && !isRestored && local.version > record.version ? local : record;
+  await replaceServerRecord(transaction, context.user, newestRecord);
+}
+
+async function pullBatch(context: UserContext, ids: string[]): Promise<void> {
+  const { api, database } = context;
+  const wholeRows = await database.getAll<{ id: string; version: number }>(
+    `select id, version from appraisal_records where id in ${JSON_LIST}`,
+    [JSON.stringify(ids)],
+  );
+  const knownVersions = new Map(wholeRows.map((row) => [row.id, row.version]));
+  const body = { ids, wholeIds: [...knownVersions.keys()] } satisfies RequestBody<'/sync/records'>;
+  const { records, summaries } = await api.post('/sync/records', body, pulledRecordsSchema);
+  await pullMissingTemplates(context, records);
+  const receivedIds = new Set([...records, ...summaries].map((item) => item.id));
+  await database.transaction(async (transaction) => {
+    for (const record of records) {
+      await storePulledRecord(transaction, context, record, knownVersions.get(record.id));
+    }
+    for (const summary of summaries) await storeSummary(transaction, summary);
+    for (const id of ids) if (!receivedIds.has(id)) await removeAppraisal(transaction, id);
+  });
+}
+
+/** Replaces the local copy of each of `ids`, and removes those that have left the user's scope. */
+export async function pullRecords(
+  context: UserContext,
+  ids: string[],
+  onBatchStored?: () => Promise<void>,
+): Promise<void> {
+  for (let index = 0; index < ids.length; index += PULL_BATCH_SIZE) {
+    await pullBatch(context, ids.slice(index, index + PULL_BATCH_SIZE));
+    await onBatchStored?.();
+  }
+}
+
+/** Fetches one appraisal whole, outside the sync cycle. Returns false when it is out of scope. */
+export async function fetchAppraisal(context: UserContext, id: string): Promise<boolean> {
+  const { api, database, user } = context;
+  try {
+    const record = await api.get(`/appraisals/${encodeURIComponent(id)}`, appraisalRecordSchema);
+    await pullMissingTemplates(context, [record]);
+    await database.transaction((transaction) => storeRecordIfNewer(transaction, user, record));
+    return true;
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found') && !hasErrorCode(error, 'invalid_request')) throw error;
+    await database.transaction((transaction) => removeAppraisal(transaction, id));
+    return false;
+  }
+}
