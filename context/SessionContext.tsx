@@ -25,7 +25,10 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const [store] = useState(() => createAuthStore(services));
   const state = useSyncExternalStore(store.subscribe, store.getState);
-  const auth = useMemo(() => ({ ...state, signIn: store.signIn, signOut: store.signOut }), [state, store]);
+  const auth = useMemo(
+    () => ({ ...state, signIn: store.signIn, signOut: store.signOut }),
+    [state, store],
+  );
 
   useEffect(() => store.start(), [store]);
 

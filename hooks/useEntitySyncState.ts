@@ -13,12 +13,17 @@ interface EntitySyncState {
 }
 
 /** The sync badge of one photo or document. */
-export function useEntitySyncState({ queuedChanges }: AppraisalWorkspace, entityId: string): EntitySyncState {
+export function useEntitySyncState(
+  { queuedChanges }: AppraisalWorkspace,
+  entityId: string,
+): EntitySyncState {
   const retryChanges = useRetryChanges();
   const progress = useSyncState(({ upload }) =>
     upload?.entityId === entityId ? upload.sentBytes / upload.totalBytes : undefined,
   );
-  const items = queuedChanges.filter((item) => item.change.entityId === entityId && item.state !== 'rejected');
+  const items = queuedChanges.filter(
+    (item) => item.change.entityId === entityId && item.state !== 'rejected',
+  );
   const failedItem = items.find((item) => item.state === 'failed');
   const unsentState = progress === undefined ? 'pending' : 'uploading';
   const queueState = items.length > 0 ? unsentState : 'synced';

@@ -8,7 +8,10 @@ import { getErrorCode } from '@/lib/sync/errorCode';
 import errorTexts from '@/locales/es/errors';
 
 // Fails to compile when the server has a code that has no translation.
-const TEXTS_BY_CODE = errorTexts satisfies Record<ApiSchemas['Error']['code'] | RejectionCode, string>;
+const TEXTS_BY_CODE = errorTexts satisfies Record<
+  ApiSchemas['Error']['code'] | RejectionCode,
+  string
+>;
 
 function isKnownCode(code: string): code is keyof typeof errorTexts {
   return code in TEXTS_BY_CODE;
@@ -23,7 +26,8 @@ interface ErrorText {
 export function useErrorText(): ErrorText {
   const { t } = useTranslation('errors');
   return useMemo(() => {
-    const describeErrorCode = (code: string): string => t(isKnownCode(code) ? code : 'unexpected_error');
+    const describeErrorCode = (code: string): string =>
+      t(isKnownCode(code) ? code : 'unexpected_error');
     return { describeErrorCode, describeError: (error) => describeErrorCode(getErrorCode(error)) };
   }, [t]);
 }

@@ -12,7 +12,12 @@ export interface ApiClient {
   /** Returns the unvalidated response; for files. */
   send(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>>;
   get<Body>(url: string, schema: z.ZodType<Body>, config?: AxiosRequestConfig): Promise<Body>;
-  post<Body>(url: string, data: unknown, schema: z.ZodType<Body>, config?: AxiosRequestConfig): Promise<Body>;
+  post<Body>(
+    url: string,
+    data: unknown,
+    schema: z.ZodType<Body>,
+    config?: AxiosRequestConfig,
+  ): Promise<Body>;
   changePassword(passwords: PasswordChange): Promise<void>;
   /** Aborts requests in flight and refuses new ones, so that nothing runs as the next user. */
   close(): void;

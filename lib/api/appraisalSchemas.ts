@@ -102,7 +102,9 @@ export const visitSchema = z.object({
 const recordSchema = appraisalSummarySchema.extend({
   stageEvents: z.array(stageEventSchema),
   concludedValue: optionalText,
-  exchangeRate: z.object({ currencyCode: z.string(), rate: z.string(), rateDate: z.string() }).nullable(),
+  exchangeRate: z
+    .object({ currencyCode: z.string(), rate: z.string(), rateDate: z.string() })
+    .nullable(),
 });
 
 export const fullAppraisalSchema = recordSchema.extend({

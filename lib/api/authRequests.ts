@@ -33,10 +33,16 @@ export async function requestLogin(
   http: HttpSettings,
   data: Credentials,
 ): Promise<Tokens & { user: UserProfile }> {
-  return parseResponse(loginSchema, await sendRequest(http, { method: 'post', url: '/auth/login', data }));
+  return parseResponse(
+    loginSchema,
+    await sendRequest(http, { method: 'post', url: '/auth/login', data }),
+  );
 }
 
-export async function requestRefresh(http: HttpSettings, { refreshToken }: Tokens): Promise<Tokens> {
+export async function requestRefresh(
+  http: HttpSettings,
+  { refreshToken }: Tokens,
+): Promise<Tokens> {
   const data = { refreshToken } satisfies RequestBody<'/auth/refresh'>;
   const response = await sendRequest(http, { method: 'post', url: '/auth/refresh', data });
   return parseResponse(tokensSchema, response);
@@ -53,6 +59,11 @@ export async function requestPasswordChange(
   data: PasswordChange,
 ): Promise<Tokens> {
   const headers = { Authorization: `Bearer ${accessToken}` };
-  const response = await sendRequest(http, { method: 'post', url: '/auth/password', headers, data });
+  const response = await sendRequest(http, {
+    method: 'post',
+    url: '/auth/password',
+    headers,
+    data,
+  });
   return parseResponse(tokensSchema, response);
 }

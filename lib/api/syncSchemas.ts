@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 import { BLOCK_CODES, REJECTION_CODES } from '@domain/change';
 
-import { appraisalRecordSchema, appraisalSummarySchema, fullAppraisalSchema } from './appraisalSchemas';
+import {
+  appraisalRecordSchema,
+  appraisalSummarySchema,
+  fullAppraisalSchema,
+} from './appraisalSchemas';
 import type { ApiSchemas } from './types';
 
 export const manifestSchema = z.object({

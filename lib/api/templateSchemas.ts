@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { DOCUMENT_TYPES, PROPERTY_TYPES } from '@domain/appraisal';
-import { ADJUSTMENT_FACTORS, FIELD_TYPES, IDENTIFIER_TYPES, SEMANTIC_TYPES } from '@domain/forms/template';
+import {
+  ADJUSTMENT_FACTORS,
+  FIELD_TYPES,
+  IDENTIFIER_TYPES,
+  SEMANTIC_TYPES,
+} from '@domain/forms/template';
 
 import type { ApiSchemas } from './types';
 
@@ -44,5 +49,9 @@ export const formTemplateSchema = z.object({
     realizationFactor: optionalNumber,
     validityMonths: optionalNumber,
   }),
-  translations: z.object({ es: translationsSchema, pt: translationsSchema, en: translationsSchema }),
+  translations: z.object({
+    es: translationsSchema,
+    pt: translationsSchema,
+    en: translationsSchema,
+  }),
 }) satisfies z.ZodType<ApiSchemas['FormTemplate']>;

@@ -19,9 +19,15 @@ export async function sendRequest(
   }
 }
 
-export function parseResponse<Body>(schema: z.ZodType<Body>, response: AxiosResponse<unknown>): Body {
+export function parseResponse<Body>(
+  schema: z.ZodType<Body>,
+  response: AxiosResponse<unknown>,
+): Body {
   const body = schema.safeParse(response.data);
   if (body.success) return body.data;
   const path = body.error.issues[0]?.path.join('.');
-  throw new ApiError('invalid_response', `Response of ${response.config.url} is invalid at "${path}"`);
+  throw new ApiError(
+    'invalid_response',
+    `Response of ${response.config.url} is invalid at "${path}"`,
+  );
 }

@@ -39,7 +39,11 @@ async function writeSummary(transaction: Transaction, summary: LocalSummary): Pr
   if (changedRows.length > 0) transaction.markChanged('summaries');
 }
 
-async function replaceVisits(transaction: Transaction, appraisalId: string, visits: Visit[]): Promise<void> {
+async function replaceVisits(
+  transaction: Transaction,
+  appraisalId: string,
+  visits: Visit[],
+): Promise<void> {
   const rows = await transaction.getAll<{ visit_json: string }>(
     'select visit_json from visits where appraisal_id = ? order by starts_at, id',
     [appraisalId],
@@ -55,11 +59,19 @@ async function replaceVisits(transaction: Transaction, appraisalId: string, visi
   transaction.markChanged('visits');
 }
 
-async function writeListRows(transaction: Transaction, user: Actor, record: AppraisalRecord): Promise<void> {
+async function writeListRows(
+  transaction: Transaction,
+  user: Actor,
+  record: AppraisalRecord,
+): Promise<void> {
   if (record.view === 'tracking') {
     return writeSummary(transaction, { ...pickSummary(record), ...NOTHING_QUEUED });
   }
-  const { appraisal, queuedChanges, pendingTransition } = await buildWorkspace(transaction, user, record);
+  const { appraisal, queuedChanges, pendingTransition } = await buildWorkspace(
+    transaction,
+    user,
+    record,
+  );
   await replaceVisits(transaction, appraisal.id, appraisal.visits);
   await writeSummary(transaction, {
     ...pickSummary(appraisal),
@@ -69,7 +81,11 @@ async function writeListRows(transaction: Transaction, user: Actor, record: Appr
 }
 
 /** Recomputes an appraisal's summary and visits. Call it after any change to its queue. */
-export async function refreshListRows(transaction: Transaction, user: Actor, id: string): Promise<void> {
+export async function refreshListRows(
+  transaction: Transaction,
+  user: Actor,
+  id: string,
+): Promise<void> {
   const record = await readServerRecord(transaction, id);
   if (record) await writeListRows(transaction, user, record);
 }
@@ -96,7 +112,8 @@ export async function storeRecordIfNewer(
   record: AppraisalRecord,
 ): Promise<void> {
   const summary = await readSummary(transaction, record.id);
-  const isNewer = !summary || record.version > summary.version || record.revisionId === summary.revisionId;
+  const isNewer =
+    !summary || record.version > summary.version || record.revisionId === summary.revisionId;
   // An old delivered appraisal that a search found is readable but stays out of the working set.
   const isListed = summary !== null || record.status !== 'delivered';
   if (isNewer) await replaceServerRecord(transaction, user, record, { isListed });

@@ -32,7 +32,10 @@ export interface AppraisalWorkspace {
   isReviewable: boolean;
 }
 
-export async function readServerRecord(reader: Reader, id: string): Promise<AppraisalRecord | null> {
+export async function readServerRecord(
+  reader: Reader,
+  id: string,
+): Promise<AppraisalRecord | null> {
   const row = await reader.getFirst<{ record_json: string }>(
     'select record_json from appraisal_records where id = ?',
     [id],
@@ -73,8 +76,10 @@ export async function buildWorkspace(
     template,
     queuedChanges,
     pendingTransition,
-    isEditable: user.role === 'appraiser' && !isLockedForAppraiser(appraisal.status) && !pendingTransition,
-    isReviewable: user.role === 'specialist' && appraisal.status === 'in_review' && !pendingTransition,
+    isEditable:
+      user.role === 'appraiser' && !isLockedForAppraiser(appraisal.status) && !pendingTransition,
+    isReviewable:
+      user.role === 'specialist' && appraisal.status === 'in_review' && !pendingTransition,
   };
 }
 

@@ -66,7 +66,10 @@ async function migrateDatabase(connection: SqliteConnection): Promise<void> {
   }
 }
 
-export async function openLocalDatabase(sqlite: SqliteService, name: string): Promise<LocalDatabase> {
+export async function openLocalDatabase(
+  sqlite: SqliteService,
+  name: string,
+): Promise<LocalDatabase> {
   const connection = await sqlite.open(name);
   await connection.execute('pragma journal_mode = wal; pragma synchronous = full');
   await migrateDatabase(connection);
@@ -94,7 +97,9 @@ export async function openLocalDatabase(sqlite: SqliteService, name: string): Pr
         run: (sql, parameters = []) => connection.run(sql, parameters),
         markChanged: (...changedTopics) => changedTopics.forEach((topic) => topics.add(topic)),
       };
-      const result = await runExclusive(() => runInTransaction(connection, () => operation(transaction)));
+      const result = await runExclusive(() =>
+        runInTransaction(connection, () => operation(transaction)),
+      );
       if (topics.size > 0) listeners.forEach((listener) => listener(topics));
       return result;
     },

@@ -29,7 +29,11 @@ interface QueueRow {
   last_error: string | null;
 }
 
-async function selectChanges(reader: Reader, condition: string, parameters: SqlValue[]): Promise<QueuedChange[]> {
+async function selectChanges(
+  reader: Reader,
+  condition: string,
+  parameters: SqlValue[],
+): Promise<QueuedChange[]> {
   const rows = await reader.getAll<QueueRow>(
     `select * from pending_changes where ${condition} order by sequence`,
     parameters,
@@ -94,7 +98,10 @@ export async function insertQueuedChange(
 }
 
 /** Does nothing when the change has left the queue. */
-export async function updateQueuedChange(transaction: Transaction, item: QueuedChange): Promise<void> {
+export async function updateQueuedChange(
+  transaction: Transaction,
+  item: QueuedChange,
+): Promise<void> {
   const { change, state, wasSent, attempts, lastError } = item;
   await transaction.run(
     `update pending_changes

@@ -37,7 +37,14 @@ export async function insertLocalFile(
     `insert or replace into local_files
        (entity_id, variant, appraisal_id, relative_path, size_bytes, last_used_at)
      values (?, ?, ?, ?, ?, ?)`,
-    [file.entityId, file.variant, file.appraisalId, file.relativePath, file.sizeBytes, file.lastUsedAt],
+    [
+      file.entityId,
+      file.variant,
+      file.appraisalId,
+      file.relativePath,
+      file.sizeBytes,
+      file.lastUsedAt,
+    ],
   );
   transaction.markChanged('files');
 }
@@ -53,7 +60,11 @@ export function setUploadedBytes(
   );
 }
 
-async function deleteRows(transaction: Transaction, condition: string, parameters: string[]): Promise<string[]> {
+async function deleteRows(
+  transaction: Transaction,
+  condition: string,
+  parameters: string[],
+): Promise<string[]> {
   const rows = await transaction.getAll<{ relative_path: string }>(
     `delete from local_files where ${condition} returning relative_path`,
     parameters,
@@ -63,7 +74,10 @@ async function deleteRows(transaction: Transaction, condition: string, parameter
 }
 
 /** Returns the paths to pass to deleteFiles once the transaction has committed. */
-export function deleteEntityFileRows(transaction: Transaction, entityId: string): Promise<string[]> {
+export function deleteEntityFileRows(
+  transaction: Transaction,
+  entityId: string,
+): Promise<string[]> {
   return deleteRows(transaction, 'entity_id = ?', [entityId]);
 }
 

@@ -101,7 +101,8 @@ export function createAuthStore(services: CoreServices): AuthStore {
       mutex.runExclusive(restoreSession).catch(reportFatalError);
       return () => void endSession(closeUserSession).catch(reportFatalError);
     },
-    signIn: (credentials) => mutex.runExclusive(async () => openSession(await signIn(services, credentials))),
+    signIn: (credentials) =>
+      mutex.runExclusive(async () => openSession(await signIn(services, credentials))),
     signOut: () => endSession(signOut),
   };
 }

@@ -1,4 +1,9 @@
-import { requestLogin, requestLogout, userProfileSchema, type Credentials } from '../api/authRequests';
+import {
+  requestLogin,
+  requestLogout,
+  userProfileSchema,
+  type Credentials,
+} from '../api/authRequests';
 import { deleteFiles, deleteSentFileRows } from '../files/localFiles';
 import type { CoreServices } from '../services';
 import { disconnectSession, type Login, type UserSession } from './userSession';
@@ -9,7 +14,10 @@ const PROFILE_KEY = 'userProfile';
 const CACHE_TABLES = ['appraisal_summaries', 'appraisal_records', 'visits'];
 
 /** Needs the profile too, because iOS keeps tokens in the keychain across a reinstall. */
-export async function readStoredLogin({ settingsStore, tokenStore }: CoreServices): Promise<Login | null> {
+export async function readStoredLogin({
+  settingsStore,
+  tokenStore,
+}: CoreServices): Promise<Login | null> {
   const profileJson = await settingsStore.getItem(PROFILE_KEY);
   const tokens = profileJson === null ? null : await tokenStore.read();
   if (profileJson === null || tokens === null) return null;

@@ -11,7 +11,8 @@ export class EditRejectedError extends Error {
 }
 
 // SQLite, Android, iOS and Node each word a full disk differently, and native errors carry no code.
-const STORAGE_FULL_MESSAGE = /disk is full|SQLITE_FULL|ENOSPC|no space left|out of space|enough space/i;
+const STORAGE_FULL_MESSAGE =
+  /disk is full|SQLITE_FULL|ENOSPC|no space left|out of space|enough space/i;
 
 /** Returns a key of the `errors` translations. */
 export function getErrorCode(error: unknown): string {

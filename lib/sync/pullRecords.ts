@@ -27,7 +27,8 @@ async function storePulledRecord(
   knownVersion: number | undefined,
 ): Promise<void> {
   const local = await readServerRecord(transaction, record.id);
-  const isRestored = record.version <= (knownVersion ?? 0) && record.revisionId !== local?.revisionId;
+  const isRestored =
+    record.version <= (knownVersion ?? 0) && record.revisionId !== local?.revisionId;
   if (isRestored && local?.view === 'full' && record.view === 'full') {
     await keepLostEdits(transaction, context, local, record);
   }

@@ -11,7 +11,10 @@ import type { UserContext } from '../session/userContext';
 const templateListSchema = z.object({ items: z.array(formTemplateSchema) });
 
 /** One request brings the bank's current templates; a pinned older version needs its own. */
-async function fetchTemplates(api: ApiClient, { bankId, templateId }: FullAppraisal): Promise<FormTemplate[]> {
+async function fetchTemplates(
+  api: ApiClient,
+  { bankId, templateId }: FullAppraisal,
+): Promise<FormTemplate[]> {
   const { items } = await api.get('/templates', templateListSchema, { params: { bankId } });
   if (items.some((template) => template.id === templateId)) return items;
   return [...items, await api.get(`/templates/${templateId}`, formTemplateSchema)];

@@ -20,7 +20,11 @@ async function readLocalDigests(reader: Reader): Promise<Map<string, string>> {
 }
 
 /** The cycle's first request. It also measures the server's clock. */
-export async function compareManifest({ api, database, serverClock }: UserContext): Promise<ManifestComparison> {
+export async function compareManifest({
+  api,
+  database,
+  serverClock,
+}: UserContext): Promise<ManifestComparison> {
   const { serverTime, months } = await api.get('/sync/manifest', manifestSchema);
   await serverClock.recordServerTime(serverTime);
   const localDigests = await readLocalDigests(database);
@@ -47,7 +51,9 @@ async function compareMonth({ api, database }: UserContext, month: string): Prom
     for (const { id } of localRows) if (!serverIds.has(id)) await removeAppraisal(transaction, id);
   });
   const localRevisionIds = new Map(localRows.map((row) => [row.id, row.revision_id]));
-  return revisions.filter(({ id, revisionId }) => localRevisionIds.get(id) !== revisionId).map(({ id }) => id);
+  return revisions
+    .filter(({ id, revisionId }) => localRevisionIds.get(id) !== revisionId)
+    .map(({ id }) => id);
 }
 
 export async function pullWorkingSet(

@@ -4,7 +4,12 @@ import { MAX_BATCH_CHANGE_COUNT } from '@domain/limits';
 import { hasErrorCode, isUnreachable } from '../api/apiError';
 import { pushResponseSchema } from '../api/syncSchemas';
 import type { RequestBody } from '../api/types';
-import { listChangesById, listQueue, updateQueuedChange, type QueuedChange } from '../database/queue';
+import {
+  listChangesById,
+  listQueue,
+  updateQueuedChange,
+  type QueuedChange,
+} from '../database/queue';
 import { uploadFile } from '../files/upload';
 import type { UserContext } from '../session/userContext';
 import { recordFailure, recordResponse } from './pushResults';
@@ -65,13 +70,21 @@ async function uploadFiles(
 }
 
 /** Returns the changes of `batch` that are still queued and unsettled. */
-async function sendBatch(context: UserContext, batch: Change[], callbacks: PushCallbacks): Promise<Change[]> {
+async function sendBatch(
+  context: UserContext,
+  batch: Change[],
+  callbacks: PushCallbacks,
+): Promise<Change[]> {
   const { api, database, deviceId } = context;
   // Read again while marking: since the cycle began, autosave may have extended or cancelled them.
   const changes = await database.transaction(async (transaction) => {
-    const items = await listChangesById(transaction, batch.map((change) => change.id));
+    const items = await listChangesById(
+      transaction,
+      batch.map((change) => change.id),
+    );
     const pendingItems = items.filter((item) => item.state === 'pending');
-    for (const item of pendingItems) await updateQueuedChange(transaction, { ...item, wasSent: true });
+    for (const item of pendingItems)
+      await updateQueuedChange(transaction, { ...item, wasSent: true });
     return pendingItems.map((item) => item.change);
   });
   if (changes.length === 0) return [];
@@ -96,7 +109,11 @@ export async function pushQueue(context: UserContext, callbacks: PushCallbacks):
       .filter((item) => item.state === 'pending' && !callbacks.isDeferred(item.change.id))
       .map((item) => item.change),
   );
-  const missingFileIds = await uploadFiles(context, [...dueChanges].filter(requiresFile), callbacks);
+  const missingFileIds = await uploadFiles(
+    context,
+    [...dueChanges].filter(requiresFile),
+    callbacks,
+  );
 
   const heldChanges: Change[] = [];
   let batch: Change[] = [];

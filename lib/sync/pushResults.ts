@@ -58,7 +58,11 @@ async function recordRejection(
   await updateQueuedChange(transaction, { ...item, state: 'rejected', lastError: code });
   for (const later of await listAppraisalQueue(transaction, item.change.appraisalId)) {
     if (later.change.entity !== 'statusTransition' || later.state === 'rejected') continue;
-    await updateQueuedChange(transaction, { ...later, state: 'rejected', lastError: 'earlier_change_rejected' });
+    await updateQueuedChange(transaction, {
+      ...later,
+      state: 'rejected',
+      lastError: 'earlier_change_rejected',
+    });
   }
 }
 
@@ -99,7 +103,8 @@ export function recordResponse(
     }
     for (const record of response.appraisals) {
       // Without a stored copy the template may be missing too; the pull brings both.
-      if (await readServerRecord(transaction, record.id)) await storeRecordIfNewer(transaction, user, record);
+      if (await readServerRecord(transaction, record.id))
+        await storeRecordIfNewer(transaction, user, record);
     }
     for (const appraisalId of new Set(items.map((item) => item.change.appraisalId))) {
       await refreshListRows(transaction, user, appraisalId);

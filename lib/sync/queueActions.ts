@@ -12,11 +12,19 @@ import type { UserContext } from '../session/userContext';
 import { enqueueEdit } from './saveEdits';
 
 /** Makes failed changes pending again, with a fresh attempt count. */
-export async function resetFailedChanges({ database }: UserContext, changeIds: string[]): Promise<void> {
+export async function resetFailedChanges(
+  { database }: UserContext,
+  changeIds: string[],
+): Promise<void> {
   await database.transaction(async (transaction) => {
     for (const item of await listChangesById(transaction, changeIds)) {
       if (item.state !== 'failed') continue;
-      await updateQueuedChange(transaction, { ...item, state: 'pending', attempts: 0, lastError: null });
+      await updateQueuedChange(transaction, {
+        ...item,
+        state: 'pending',
+        attempts: 0,
+        lastError: null,
+      });
     }
   });
 }
@@ -29,7 +37,8 @@ export async function discardChanges(context: UserContext, changeIds: string[]):
       await deleteQueuedChange(transaction, change);
       if (requiresFile(change)) {
         for (const item of await listAppraisalQueue(transaction, change.appraisalId)) {
-          if (item.change.entityId === change.entityId) await deleteQueuedChange(transaction, item.change);
+          if (item.change.entityId === change.entityId)
+            await deleteQueuedChange(transaction, item.change);
         }
         paths.push(...(await deleteEntityFileRows(transaction, change.entityId)));
       }
@@ -42,7 +51,10 @@ export async function discardChanges(context: UserContext, changeIds: string[]):
 }
 
 /** Returns false when a request has carried the transition, so the server may have applied it. */
-export function withdrawTransition({ database, user }: UserContext, changeId: string): Promise<boolean> {
+export function withdrawTransition(
+  { database, user }: UserContext,
+  changeId: string,
+): Promise<boolean> {
   return database.transaction(async (transaction) => {
     const [item] = await listChangesById(transaction, [changeId]);
     if (!item || item.wasSent) return false;

@@ -36,7 +36,8 @@ function listLostEdits(local: FullAppraisal, restored: FullAppraisal): Edit[] {
   }
   for (const { id, docType, fileName, mimeType, sizeBytes, sha256 } of local.documents) {
     const payload = { docType, fileName, mimeType, sizeBytes, sha256 };
-    if (!restoredIds.has(id)) edits.push({ entity: 'document', op: 'upsert', entityId: id, payload });
+    if (!restoredIds.has(id))
+      edits.push({ entity: 'document', op: 'upsert', entityId: id, payload });
   }
   return edits;
 }
@@ -50,7 +51,8 @@ export async function keepLostEdits(
 ): Promise<void> {
   if (context.user.role !== 'appraiser') return;
   for (const edit of listLostEdits(local, restored)) {
-    if (requiresFile(edit) && !(await findLocalFile(transaction, edit.entityId, 'original'))) continue;
+    if (requiresFile(edit) && !(await findLocalFile(transaction, edit.entityId, 'original')))
+      continue;
     await insertQueuedChange(transaction, {
       change: buildChange(context, restored, edit),
       context: local,

@@ -7,7 +7,12 @@ import { readServerRecord, readWorkspace, type AppraisalWorkspace } from '../dat
 import { refreshListRows } from '../database/appraisalWrites';
 import type { Transaction } from '../database/localDatabase';
 import { deleteQueuedChange, insertQueuedChange, updateQueuedChange } from '../database/queue';
-import { deleteEntityFileRows, deleteFiles, insertLocalFile, type LocalFile } from '../files/localFiles';
+import {
+  deleteEntityFileRows,
+  deleteFiles,
+  insertLocalFile,
+  type LocalFile,
+} from '../files/localFiles';
 import type { UserContext } from '../session/userContext';
 import { EditRejectedError } from './errorCode';
 
@@ -39,7 +44,8 @@ async function coalesceFormChange(
   const latest = queuedChanges
     .filter((item) => item.change.entity === 'form' || item.change.entity === 'statusTransition')
     .pop();
-  if (latest?.change.entity !== 'form' || latest.state !== 'pending' || latest.wasSent) return false;
+  if (latest?.change.entity !== 'form' || latest.state !== 'pending' || latest.wasSent)
+    return false;
   if (latest.change.baseVersion !== change.baseVersion) return false;
   const fields = { ...latest.change.payload.fields, ...change.payload.fields };
   if (JSON.stringify(fields).length > MAX_COALESCED_LENGTH) return false;
@@ -80,11 +86,20 @@ export async function enqueueEdit(
   const result = applyChange(appraisal, change, editContext);
   if ('rejectionCode' in result) throw new EditRejectedError(result.rejectionCode);
 
-  if (change.entity === 'form' && (await coalesceFormChange(transaction, workspace, change))) return;
-  if (change.op === 'delete' && !(await cancelEntityChanges(transaction, workspace, change.entityId))) {
+  if (change.entity === 'form' && (await coalesceFormChange(transaction, workspace, change)))
+    return;
+  if (
+    change.op === 'delete' &&
+    !(await cancelEntityChanges(transaction, workspace, change.entityId))
+  ) {
     return;
   }
-  await insertQueuedChange(transaction, { change, context: appraisal, state: 'pending', lastError: null });
+  await insertQueuedChange(transaction, {
+    change,
+    context: appraisal,
+    state: 'pending',
+    lastError: null,
+  });
 }
 
 export interface SaveOptions {
@@ -108,10 +123,12 @@ export async function saveEdits(
     const paths: string[] = [];
     for (const edit of edits) {
       await enqueueEdit(transaction, context, appraisalId, edit);
-      if (edit.op === 'delete') paths.push(...(await deleteEntityFileRows(transaction, edit.entityId)));
+      if (edit.op === 'delete')
+        paths.push(...(await deleteEntityFileRows(transaction, edit.entityId)));
     }
     const lastUsedAt = context.serverClock.getInstant();
-    for (const file of files) await insertLocalFile(transaction, { ...file, appraisalId, lastUsedAt });
+    for (const file of files)
+      await insertLocalFile(transaction, { ...file, appraisalId, lastUsedAt });
     await writeAlso?.(transaction);
     await refreshListRows(transaction, context.user, appraisalId);
     return paths;

@@ -26,12 +26,17 @@ export async function runSyncCycle(context: UserContext, callbacks: CycleCallbac
   if (editedIds.length > 0) {
     // The push raises each version, which would hide that the server was restored from a backup.
     if (comparison.staleMonths.length > 0) await pullRecords(context, editedIds);
-    await pushQueue(context, { ...callbacks, onUploadProgress: (upload) => updateState({ upload }) });
+    await pushQueue(context, {
+      ...callbacks,
+      onUploadProgress: (upload) => updateState({ upload }),
+    });
     comparison = await compareManifest(context);
   }
   await pullWorkingSet(context, comparison, (download) => updateState({ download }));
 
   const lastSyncedAt = context.serverClock.getInstant();
-  await context.database.transaction((transaction) => writeSetting(transaction, 'lastSyncedAt', lastSyncedAt));
+  await context.database.transaction((transaction) =>
+    writeSetting(transaction, 'lastSyncedAt', lastSyncedAt),
+  );
   updateState({ lastSyncedAt });
 }

@@ -29,7 +29,11 @@ export interface SyncEngine {
   stop(): Promise<void>;
 }
 
-export function createSyncEngine(context: UserContext, clock: Clock, lastSyncedAt: string | null): SyncEngine {
+export function createSyncEngine(
+  context: UserContext,
+  clock: Clock,
+  lastSyncedAt: string | null,
+): SyncEngine {
   let state: SyncState = {
     isOnline: true,
     isSyncing: false,
@@ -80,7 +84,8 @@ export function createSyncEngine(context: UserContext, clock: Clock, lastSyncedA
 
   async function runCycle(triggers: Set<SyncTrigger>): Promise<void> {
     for (const [changeId, waitsFor] of deferredChanges) {
-      const isDue = triggers.has('immediate') || (triggers.has('ordinary') && waitsFor === 'trigger');
+      const isDue =
+        triggers.has('immediate') || (triggers.has('ordinary') && waitsFor === 'trigger');
       if (isDue) releaseChange(changeId);
     }
     cancelTimer('cycleRetry');
@@ -130,7 +135,8 @@ export function createSyncEngine(context: UserContext, clock: Clock, lastSyncedA
       return () => listeners.delete(listener);
     },
     requestSync,
-    scheduleEditSync: () => setTimer('edit', EDIT_SYNC_DELAY_MS, () => void requestSync('background')),
+    scheduleEditSync: () =>
+      setTimer('edit', EDIT_SYNC_DELAY_MS, () => void requestSync('background')),
     start() {
       const unsubscribe = context.services.network.subscribe((isConnected) => {
         if (isConnected) void requestSync('immediate');
