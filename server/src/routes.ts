@@ -4,6 +4,7 @@ import type { Route } from './http/defineRoute';
 import { healthRoute } from './http/healthRoute';
 import { mediaRoutes } from './media/routes';
 import { notificationRoutes } from './notifications/routes';
+import { reportRoute } from './reports/routes';
 import { syncRoutes } from './sync/routes';
 import { templateRoutes } from './templates/routes';
 import { trackingRoutes } from './tracking/routes';
@@ -12,6 +13,7 @@ export const ROUTES: Route[] = [
   healthRoute,
   ...authRoutes,
   ...appraisalRoutes,
+  reportRoute,
   ...mediaRoutes,
   ...templateRoutes,
   ...syncRoutes,

@@ -3,7 +3,9 @@ import { Command } from 'commander';
 import type { CommandContext } from './commandContext';
 import { addAccountCommands } from './commands/accountCommands';
 import { addAppraisalCommands } from './commands/appraisalCommands';
+import { addExchangeRateCommands } from './commands/exchangeRateCommands';
 import { addSpreadsheetCommands } from './commands/spreadsheetCommands';
+import { addTemplateCommands } from './commands/templateCommands';
 
 /** A usage error or --help makes parseAsync throw a CommanderError after printing. */
 export function createProgram(context: CommandContext): Command {
@@ -18,5 +20,7 @@ export function createProgram(context: CommandContext): Command {
   addAccountCommands(program, context);
   addSpreadsheetCommands(program, context);
   addAppraisalCommands(program, context);
+  addTemplateCommands(program, context);
+  addExchangeRateCommands(program, context);
   return program;
 }

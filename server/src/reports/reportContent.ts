@@ -5,6 +5,7 @@ import type { TemplateDefinition } from '../domain/forms/template';
 import { isApproved } from '../domain/status';
 import { getValidUntil } from '../domain/valuation/validity';
 import { calculateValuation, type Valuation } from '../domain/valuation/valuation';
+import { getLocalDate } from '../localDate';
 import { PORTUGUESE_TEXT } from './text/portuguese';
 import type { ReportText } from './text/reportText';
 import { createSpanishText } from './text/spanish';
@@ -24,11 +25,6 @@ export interface ReportContent extends ReportInput, FieldFormatContext {
   /** Null in a draft. */
   approval: StageEvent | null;
   validUntil: string | null;
-}
-
-/** The YYYY-MM-DD date of an instant in `timeZone`. */
-export function getLocalDate(instant: string, timeZone: string): string {
-  return new Intl.DateTimeFormat('sv', { timeZone }).format(new Date(instant));
 }
 
 export function buildReportContent(input: ReportInput): ReportContent {

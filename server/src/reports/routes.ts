@@ -1,6 +1,7 @@
 import { findFullAppraisal } from '../appraisals/records';
 import { USER_ROLES } from '../domain/appraisal';
 import { getReportFileName } from '../domain/reportFileName';
+import { formatContentDisposition } from '../http/contentDisposition';
 import { defineRoute } from '../http/defineRoute';
 import { ApiError } from '../http/errors';
 import { idParamsSchema } from '../http/schemas';
@@ -19,6 +20,10 @@ export const reportRoute = defineRoute({
       throw new ApiError('not_found', { resource: 'report' });
     }
     const report = await createReport({ database, mediaStore, logger }, appraisal);
-    response.attachment(getReportFileName(appraisal.code)).send(report);
+    response.setHeader(
+      'Content-Disposition',
+      formatContentDisposition(getReportFileName(appraisal.code)),
+    );
+    response.type('application/pdf').send(report);
   },
 });

@@ -6,12 +6,11 @@ import { mediaFiles, users } from '../database/schema';
 import type { Dependencies } from '../dependencies';
 import type { FullAppraisal } from '../domain/appraisal';
 import { getTemplate } from '../templates/service';
-import { renderReport } from './renderReport';
 
 type ReportDependencies = Pick<Dependencies, 'database' | 'mediaStore' | 'logger'>;
 
-// About 240 dpi in a photo frame, and 190 dpi on the cover.
-const PHOTO_SIZE = { width: 840, height: 560 };
+// About 215 dpi in a photo frame, and 190 dpi on the cover.
+const PHOTO_SIZE = { width: 756, height: 504 };
 const COVER_SIZE = { width: 1400, height: 1400 };
 const JPEG_QUALITY = 72;
 
@@ -61,15 +60,17 @@ export async function createReport(
   const filesByKey = new Map(files.map((file) => [file.remoteKey, file]));
 
   const coverFile = filesByKey.get(appraisal.mainPhotoRemoteKey ?? '');
-  const coverImage = coverFile ? await loadImage(dependencies, coverFile, COVER_SIZE) : null;
   const photoImages = new Map<string, Buffer>();
-  await Promise.all(
-    appraisal.photos.map(async (photo) => {
+  const [coverImage] = await Promise.all([
+    coverFile ? loadImage(dependencies, coverFile, COVER_SIZE) : null,
+    ...appraisal.photos.map(async (photo) => {
       const file = filesByKey.get(photo.remoteKey ?? '');
       const image = file && (await loadImage(dependencies, file, PHOTO_SIZE));
       if (image) photoImages.set(photo.id, image);
     }),
-  );
+  ]);
   const appraiserLicenseNumber = appraiser?.licenseNumber ?? null;
+  // Loaded on first use, so that a process which renders no report holds no pdfkit or fonts.
+  const { renderReport } = await import('./renderReport');
   return renderReport({ appraisal, template, appraiserLicenseNumber, photoImages, coverImage });
 }

@@ -1,14 +1,12 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import type { Options } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
+import { decodeText } from '../decodeText';
 import type { Cell, Sheet } from './sheet';
 
 /** Returns how many cells of row are known column headers. */
 export type HeaderScorer = (row: Cell[]) => number;
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const ENCODINGS = ['UTF-8', 'UTF-16', 'windows-1252'];
 const DELIMITER_SAMPLE_LENGTH = 20_000;
 
 const PARSE_OPTIONS: Options = {
@@ -18,15 +16,6 @@ const PARSE_OPTIONS: Options = {
   relax_quotes: true,
   ltrim: true,
 };
-
-function decodeText(bytes: Buffer): string {
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS,
-    maxBytes: bytes.length,
-  });
-  if (!encoding) throw new Error('The file is not text; save it as CSV or .xlsx');
-  return iconv.decode(bytes, encoding);
-}
 
 /** The delimiter is the one that splits some early row into the most known headers. */
 function selectDelimiter(text: string, scoreHeader: HeaderScorer): string | undefined {
@@ -42,7 +31,7 @@ function selectDelimiter(text: string, scoreHeader: HeaderScorer): string | unde
 }
 
 export function readCsv(bytes: Buffer, scoreHeader: HeaderScorer): Sheet {
-  const text = decodeText(bytes);
+  const text = decodeText(bytes, 'CSV or .xlsx');
   try {
     const rows = parse(text, { ...PARSE_OPTIONS, delimiter: selectDelimiter(text, scoreHeader) });
     return { name: 'CSV', rows, isDelimited: true, hasZeroPaddedNumbers: false };

@@ -170,7 +170,7 @@ export function listFieldViolations(
   template: TemplateDefinition,
   formData: FormValues,
   countryCode: string,
-  backOfficeRate: ExchangeRate | null = null,
+  backOfficeRate: ExchangeRate | null,
 ): FieldViolation[] {
   return template.fields.flatMap((field) => {
     const violation = findFieldViolation(template, field, formData, countryCode, backOfficeRate);

@@ -1,6 +1,7 @@
 import { formatCalendarDate } from '../../domain/forms/fieldFormat';
 import { findSemanticField } from '../../domain/forms/template';
 import type { Canvas } from '../pdf/canvas';
+import { drawBlock } from '../pdf/pagination';
 import { COLORS, TEXT_STYLES } from '../pdf/styles';
 import { createEntryBlocks } from '../pdf/textBlocks';
 import type { ReportContent } from '../reportContent';
@@ -63,5 +64,5 @@ export function drawCover(canvas: Canvas, content: ReportContent): void {
   }
   y = canvas.drawText(appraisal.address, TEXT_STYLES.title, { x, y, width });
   y = canvas.drawText(subtitle, TEXT_STYLES.body, { x, y, width }) + GAP / 3;
-  for (const block of blocks) y = block.draw(y) ?? y + block.height;
+  for (const block of blocks) y = drawBlock(y, block);
 }

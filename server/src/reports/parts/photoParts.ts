@@ -27,14 +27,13 @@ function createPhotoRow(canvas: Canvas, content: ReportContent, firstIndex: numb
       photos.forEach((photo, index) => {
         const x = canvas.left + index * (width + COLUMN_GAP);
         const image = content.photoImages.get(photo.id);
-        canvas.document.rect(x, y, width, FRAME_HEIGHT).fill(COLORS.surface);
         if (image) {
           canvas.document.image(image, x, y, {
             fit: [width, FRAME_HEIGHT],
-            align: 'center',
-            valign: 'center',
+            valign: 'bottom',
           });
         } else {
+          canvas.document.rect(x, y, width, FRAME_HEIGHT).fill(COLORS.surface);
           canvas.drawText(labels.unreadable, TEXT_STYLES.label, {
             x,
             y: y + FRAME_HEIGHT / 2,

@@ -2,12 +2,13 @@ import type { AppraisalDocument, FullAppraisal } from '../../domain/appraisal';
 import { getCountry } from '../../domain/countries';
 import { formatCalendarDate } from '../../domain/forms/fieldFormat';
 import { formatDecimal } from '../../domain/numbers/numberFormat';
+import { getLocalDate } from '../../localDate';
 import type { Canvas } from '../pdf/canvas';
 import type { Block } from '../pdf/pagination';
 import { TEXT_STYLES } from '../pdf/styles';
 import { createTableBlocks } from '../pdf/tableBlocks';
 import { createEntryBlocks, createHeading, createNote } from '../pdf/textBlocks';
-import { getLocalDate, type ReportContent } from '../reportContent';
+import type { ReportContent } from '../reportContent';
 
 export function formatLocality({ locality, region }: FullAppraisal): string {
   return [locality, region].filter(Boolean).join(', ');

@@ -37,7 +37,7 @@ function createStepRow(step: WorkingStep, { text }: ReportContent): TableRow {
   if (step.code === 'marketValue') return { ...row, kind: 'total' };
   return step.code === 'blockValue' || step.code === 'landValue'
     ? { ...row, kind: 'subtotal' }
-    : row;
+    : { ...row, kind: 'step' };
 }
 
 export function* createCostBlocks(canvas: Canvas, content: ReportContent): Generator<Block> {
@@ -120,7 +120,7 @@ export function* createMarketBlocks(canvas: Canvas, content: ReportContent): Gen
   yield* createTableBlocks(
     canvas,
     createWorkingColumns(labels.comparable, labels.factorOrder, labels.steps.unitValue),
-    [...comparableRows, ...stepRows.map((row): TableRow => ({ kind: 'subtotal', ...row }))],
+    [...comparableRows, ...stepRows],
   );
   for (const warning of warnings) {
     const message = formatWarning(warning, content);

@@ -10,8 +10,15 @@ export interface Block {
   keepWithNext?: boolean;
   /** Drawn first when the block opens a page. */
   repeatedHeader?: Block;
-  /** A block that can run past `height` returns the y coordinate at which it ended. */
-  draw: (y: number) => number | undefined;
+  draw: (y: number) => void;
+  /** Set by a block that can run past `height` onto later pages; called after `draw`. */
+  getEndY?: () => number;
+}
+
+/** Returns the y coordinate below the block. */
+export function drawBlock(y: number, block: Block): number {
+  block.draw(y);
+  return block.getEndY?.() ?? y + block.height;
 }
 
 function drawGroup(canvas: Canvas, group: Block[], startY: number): number {
@@ -20,7 +27,7 @@ function drawGroup(canvas: Canvas, group: Block[], startY: number): number {
   if (needsPage) canvas.document.addPage();
   const header = needsPage ? group[0]?.repeatedHeader : undefined;
   return (header ? [header, ...group] : group).reduce(
-    (y, block) => block.draw(y) ?? y + block.height,
+    drawBlock,
     needsPage ? PAGE_MARGINS.top : startY,
   );
 }

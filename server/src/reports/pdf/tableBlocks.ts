@@ -12,8 +12,8 @@ export interface TableColumn {
 
 export interface TableRow {
   cells: string[];
-  /** A `group` row is one cell across the table that heads the rows after it. */
-  kind?: 'group' | 'subtotal' | 'total';
+  /** A `group` row spans the table, and stays on one page with the `step` rows after it. */
+  kind?: 'group' | 'step' | 'subtotal' | 'total';
 }
 
 const CELL_PADDING_X = 5;
@@ -70,10 +70,10 @@ export function* createTableBlocks(
       canvas,
       kind === 'group' ? GROUP_COLUMNS : columns,
       cells,
-      kind ? TEXT_STYLES.cellStrong : TEXT_STYLES.cell,
+      kind && kind !== 'step' ? TEXT_STYLES.cellStrong : TEXT_STYLES.cell,
       kind === 'total' ? COLORS.surface : undefined,
     );
-    const keepWithNext = kind === 'group' || nextKind === 'subtotal' || nextKind === 'total';
+    const keepWithNext = nextKind !== undefined && nextKind !== 'group';
     yield { ...block, keepWithNext, repeatedHeader: header };
   }
 }

@@ -50,8 +50,9 @@ function createParagraph(canvas: Canvas, { label, value }: Entry): Block {
     height: labelHeight + Math.min(valueHeight, PARAGRAPH_START_HEIGHT) + ENTRY_GAP,
     draw(y) {
       canvas.drawText(label, TEXT_STYLES.label, { x, y, width });
-      return canvas.drawText(value, TEXT_STYLES.body, { x, y: y + labelHeight, width }) + ENTRY_GAP;
+      canvas.drawText(value, TEXT_STYLES.body, { x, y: y + labelHeight, width });
     },
+    getEndY: () => canvas.document.y + ENTRY_GAP,
   };
 }
 

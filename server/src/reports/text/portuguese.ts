@@ -57,11 +57,11 @@ export const PORTUGUESE_TEXT: ReportText = {
       blockValue: 'Valor depreciado',
       unitValue: 'Valor por m²',
       meanUnitValue: 'Média por m²',
-      variation: 'Coeficiente de variação',
+      variation: 'Coeficiente de variação (desvio padrão ÷ média)',
       marketValue: 'Valor de mercado',
     },
     formatBlockTitle: (name, ageYears, conditionClass) =>
-      `${name} · idade em anos: ${ageYears} · estado: ${conditionClass} de 5`,
+      `${name} · idade em anos: ${ageYears} · classe de conservação: ${conditionClass}`,
     formatRate: (rate, date) => `${rate} em ${date}`,
     formatChartLegend: (limit) => `A linha é a média${limit ? `; a faixa, ± ${limit}` : ''}.`,
     formatVariationWarning: (variation, limit) =>

@@ -60,11 +60,11 @@ export function createSpanishText(countryCode: string): ReportText {
         blockValue: 'Valor depreciado',
         unitValue: 'Valor por m²',
         meanUnitValue: 'Promedio por m²',
-        variation: 'Coeficiente de variación',
+        variation: 'Coeficiente de variación (desviación estándar ÷ promedio)',
         marketValue: 'Valor de mercado',
       },
       formatBlockTitle: (name, ageYears, conditionClass) =>
-        `${name} · edad en años: ${ageYears} · estado: ${conditionClass} de 5`,
+        `${name} · edad en años: ${ageYears} · clase de estado: ${conditionClass}`,
       formatRate: (rate, date) => `${rate} al ${date}`,
       formatChartLegend: (limit) =>
         `La línea es el promedio${limit ? `; la franja, ± ${limit}` : ''}.`,
