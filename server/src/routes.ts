@@ -7,6 +7,7 @@ import { notificationRoutes } from './notifications/routes';
 import { reportRoute } from './reports/routes';
 import { syncRoutes } from './sync/routes';
 import { templateRoutes } from './templates/routes';
+import { visitRoutes } from './visits/routes';
 import { trackingRoutes } from './tracking/routes';
 
 export const ROUTES: Route[] = [
@@ -17,6 +18,7 @@ export const ROUTES: Route[] = [
   ...mediaRoutes,
   ...templateRoutes,
   ...syncRoutes,
+  ...visitRoutes,
   ...notificationRoutes,
   ...trackingRoutes,
 ];
