@@ -9,7 +9,10 @@ export function readExifInstant({ DateTimeOriginal, OffsetTimeOriginal }: ExifTa
   if (typeof DateTimeOriginal !== 'string') return null;
   const offset = typeof OffsetTimeOriginal === 'string' ? OffsetTimeOriginal : '';
   const date = parseISO(DateTimeOriginal.replace(/^(\d{4}):(\d\d):(\d\d) /, '$1-$2-$3T') + offset);
-  return isValid(date) ? date.toISOString() : null;
+  // A camera whose clock was never set writes a date such as 1970 or year 1.
+  return isValid(date) && date.getFullYear() > 2000 && date <= new Date()
+    ? date.toISOString()
+    : null;
 }
 
 /** Android reports signed degrees; iOS reports magnitudes and puts the sign in the Ref tags. */
