@@ -17,7 +17,9 @@ export async function listNotifications(
     const { title, detail } = await renderNotification(content, reader, () =>
       getConflictForm(database, appraisalId),
     );
-    const body = [`${row.code} · ${row.address}`, detail].filter(Boolean).join('\n');
+    // The author of a rejected change may be someone who cannot open the appraisal.
+    const subject = kind === 'change_rejected' ? row.code : `${row.code} · ${row.address}`;
+    const body = [subject, detail].filter(Boolean).join('\n');
     const status = content.kind === 'status_changed' ? content.status : null;
     items.push({ id, userId, kind, appraisalId, status, title, body, read, createdAt });
   }
