@@ -11,6 +11,11 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
+export interface LocalFileRow extends LocalFile {
+  uploadedBytes: number;
+  lastUsedAt: string;
+}
+
 /** Each user has a directory of their own. */
 export function getUserDirectory(userId: string): string {
   return `users/${userId}`;
@@ -20,10 +25,10 @@ export function findLocalFile(
   reader: Reader,
   entityId: string,
   variant: FileVariant,
-): Promise<(LocalFile & { uploadedBytes: number }) | undefined> {
+): Promise<LocalFileRow | undefined> {
   return reader.getFirst(
     `select entity_id as entityId, variant, relative_path as relativePath, size_bytes as sizeBytes,
-       uploaded_bytes as uploadedBytes
+       uploaded_bytes as uploadedBytes, last_used_at as lastUsedAt
      from local_files where entity_id = ? and variant = ?`,
     [entityId, variant],
   );

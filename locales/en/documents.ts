@@ -78,7 +78,6 @@ export default {
     offlineMessage:
       'This file is not on the phone yet. Connect to download it; after that it opens offline.',
     failedTitle: 'Download failed',
-    failedMessage: 'The server did not send the file. Try again in a few minutes.',
     storageMessage: 'The phone has no storage left. Free some and try again.',
     corruptTitle: 'This file cannot be opened',
     corruptMessage: 'It is damaged. A new copy is needed.',

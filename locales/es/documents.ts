@@ -83,7 +83,6 @@ export default {
     offlineMessage:
       'Este archivo aún no está en el teléfono. Conéctate para descargarlo; después se abrirá sin conexión.',
     failedTitle: 'No se pudo descargar',
-    failedMessage: 'El servidor no entregó el archivo. Reintenta en unos minutos.',
     storageMessage: 'No queda espacio en el teléfono. Libera espacio y reintenta.',
     corruptTitle: 'No se puede abrir el archivo',
     corruptMessage: 'Está dañado. Hace falta una copia nueva.',

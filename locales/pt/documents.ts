@@ -84,7 +84,6 @@ export default {
     offlineMessage:
       'Este arquivo ainda não está no celular. Conecte-se para baixá-lo; depois ele abre sem conexão.',
     failedTitle: 'Não foi possível baixar',
-    failedMessage: 'O servidor não entregou o arquivo. Tente de novo em alguns minutos.',
     storageMessage: 'Não há espaço no celular. Libere espaço e tente de novo.',
     corruptTitle: 'Não é possível abrir o arquivo',
     corruptMessage: 'Ele está danificado. É preciso uma nova cópia.',
