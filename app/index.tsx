@@ -1,7 +1,10 @@
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
+import { useAuth } from '@/context/SessionContext';
 
 export default function IndexScreen(): ReactNode {
-  return <Screen />;
+  const { user } = useAuth();
+  if (!user) return <Redirect href="/sign-in" />;
+  return <Redirect href={user.role === 'bank' ? '/overview' : '/home'} />;
 }

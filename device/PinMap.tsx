@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import MapView, { Circle, type LatLng, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { COLORS } from '@/constants/colors';
-import type { Coordinates, PinMapProps } from '@/lib/services';
+import type { PinMapProps } from '@/lib/services';
+import type { Coordinates } from '@domain/distance';
 
 const PIN_SPAN_DEGREES = 0.002;
 const CITY_SPAN_DEGREES = 0.3;

@@ -1,6 +1,6 @@
 import { isValid, parseISO } from 'date-fns';
 
-import type { Coordinates } from '@/lib/services';
+import type { Coordinates } from '@domain/distance';
 
 type ExifTags = Record<string, unknown>;
 

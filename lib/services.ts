@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Coordinates } from '@domain/distance';
+
 export type SqlValue = string | number | null;
 
 /** One open SQLite connection. lib/database serializes all calls to it. */
@@ -150,11 +152,6 @@ export interface EncodedImage {
 export interface ImageProcessor {
   /** Writes an upright temporary JPEG, never enlarged. Rejects when sourceUri cannot be decoded. */
   encodeJpeg(sourceUri: string, options: JpegOptions): Promise<EncodedImage>;
-}
-
-export interface Coordinates {
-  lat: number;
-  lng: number;
 }
 
 export interface LocationReading extends Coordinates {

@@ -12,6 +12,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastProvider } from '@/components/ui/ToastProvider';
 import { LocaleProvider } from '@/context/LocaleContext';
+import { SessionProvider, useAuth } from '@/context/SessionContext';
 import { ThemeProvider } from '@/context/ThemeContext';
 
 const FONT_FILES = {
@@ -23,6 +24,11 @@ const FONT_FILES = {
   ...Ionicons.font,
 };
 
+function AccountLocaleProvider({ children }: PropsWithChildren): ReactNode {
+  const { user } = useAuth();
+  return <LocaleProvider accountLocaleTag={user?.locale ?? null}>{children}</LocaleProvider>;
+}
+
 export function AppProviders({ children }: PropsWithChildren): ReactNode {
   // After a font error the app still opens, in the system typeface.
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -32,9 +38,11 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
         <ThemeProvider>
-          <LocaleProvider accountLocaleTag={null}>
-            <ToastProvider>{children}</ToastProvider>
-          </LocaleProvider>
+          <SessionProvider>
+            <AccountLocaleProvider>
+              <ToastProvider>{children}</ToastProvider>
+            </AccountLocaleProvider>
+          </SessionProvider>
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,5 +1,5 @@
-import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -20,6 +20,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
 
 function CrashMessage({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
+  useEffect(() => SplashScreen.hide(), []);
   return (
     <Screen>
       <ErrorState title={t('crash.title')} message={t('crash.message')} onRetry={onRetry} />

@@ -2,7 +2,8 @@ import { type PointerEvent, type ReactNode, useState } from 'react';
 
 import { COLORS } from '@/constants/colors';
 import { FONTS } from '@/constants/typography';
-import type { Coordinates, PinMapProps } from '@/lib/services';
+import type { PinMapProps } from '@/lib/services';
+import type { Coordinates } from '@domain/distance';
 
 const PIXELS_PER_METER = 1.4;
 const PIXELS_PER_DEGREE = 111_320 * PIXELS_PER_METER;

@@ -8,6 +8,8 @@ import { deleteFiles, deleteSentFileRows } from '../files/localFiles';
 import type { CoreServices } from '../services';
 import { disconnectSession, type Login, type UserSession } from './userSession';
 
+type LoginServices = Pick<CoreServices, 'http' | 'settingsStore' | 'tokenStore'>;
+
 const PROFILE_KEY = 'userProfile';
 
 /** Tables that hold only what the server also has. */
@@ -17,19 +19,22 @@ const CACHE_TABLES = ['appraisal_summaries', 'appraisal_records', 'visits'];
 export async function readStoredLogin({
   settingsStore,
   tokenStore,
-}: CoreServices): Promise<Login | null> {
+}: LoginServices): Promise<Login | null> {
   const profileJson = await settingsStore.getItem(PROFILE_KEY);
   const tokens = profileJson === null ? null : await tokenStore.read();
   if (profileJson === null || tokens === null) return null;
   return { user: userProfileSchema.parse(JSON.parse(profileJson)), tokens };
 }
 
-export async function clearStoredLogin({ settingsStore, tokenStore }: CoreServices): Promise<void> {
+export async function clearStoredLogin({
+  settingsStore,
+  tokenStore,
+}: LoginServices): Promise<void> {
   await settingsStore.removeItem(PROFILE_KEY);
   await tokenStore.clear();
 }
 
-export async function signIn(services: CoreServices, credentials: Credentials): Promise<Login> {
+export async function signIn(services: LoginServices, credentials: Credentials): Promise<Login> {
   const { user, ...tokens } = await requestLogin(services.http, credentials);
   // In this order, a crash cannot leave one user's profile beside another's tokens.
   await clearStoredLogin(services);

@@ -9,12 +9,9 @@ export default {
   forgotPassword: '¿Olvidaste tu contraseña?',
   forgotPasswordHelp:
     'Pide una contraseña nueva al administrador de tu empresa. El trabajo sin enviar sigue en este teléfono y se enviará cuando vuelvas a entrar.',
-  failure: {
-    invalidCredentials: 'El correo o la contraseña no son correctos.',
-    offline:
-      'No hay conexión con el servidor. Necesitas internet para iniciar sesión; después puedes trabajar sin señal.',
-    rateLimited_one: 'Demasiados intentos. Vuelve a intentar en {{count}} minuto.',
-    rateLimited_other: 'Demasiados intentos. Vuelve a intentar en {{count}} minutos.',
-  },
+  offline:
+    'No hay conexión con el servidor. Necesitas internet para iniciar sesión; después puedes trabajar sin señal.',
+  rateLimited_one: 'Demasiados intentos. Vuelve a intentar en {{count}} minuto.',
+  rateLimited_other: 'Demasiados intentos. Vuelve a intentar en {{count}} minutos.',
   sessionExpired: 'Tu sesión venció. Entra de nuevo; el trabajo sin enviar sigue en este teléfono.',
 };

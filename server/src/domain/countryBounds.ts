@@ -1,7 +1,4 @@
-interface Point {
-  lat: number;
-  lng: number;
-}
+import type { Coordinates } from './distance';
 
 type Box = [south: number, west: number, north: number, east: number];
 
@@ -59,13 +56,13 @@ function getGeography(countryCode: string): (typeof GEOGRAPHY)[string] {
   return geography;
 }
 
-export function getCapitalCoordinates(countryCode: string): Point {
+export function getCapitalCoordinates(countryCode: string): Coordinates {
   const [lat, lng] = getGeography(countryCode).capital;
   return { lat, lng };
 }
 
 /** The boxes include parts of neighboring countries, so false does not prove a point is inside. */
-export function isOutsideCountry({ lat, lng }: Point, countryCode: string): boolean {
+export function isOutsideCountry({ lat, lng }: Coordinates, countryCode: string): boolean {
   return !getGeography(countryCode).boxes.some(
     ([south, west, north, east]) => lat >= south && lat <= north && lng >= west && lng <= east,
   );
