@@ -18,6 +18,7 @@ const lightTokens = {
   primaryText: '#0D0D0D',
   secondaryText: '#555555',
   placeholderText: '#636363',
+  searchMatchBackground: '#F8DFB4',
 };
 
 export type ColorToken = keyof typeof lightTokens;
@@ -50,6 +51,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     primaryText: '#F5F4F0',
     secondaryText: '#C8C6BE',
     placeholderText: '#A3A199',
+    searchMatchBackground: '#664A1B',
     tones: {
       neutral: { color: '#C8C6BE', tint: '#383633' },
       info: { color: '#8AB0FA', tint: '#2E333D' },

@@ -20,6 +20,8 @@ export const MIGRATIONS: string[] = [
     summary_json text not null
   );
   create index appraisal_summaries_revisions on appraisal_summaries (created_month, revision_id, id);
+  create index appraisal_summaries_list on appraisal_summaries
+    (created_at, id, status, bank_id, property_type, due_date, search_text);
 
   -- The server's copy of each whole record, without queued changes.
   create table appraisal_records (

@@ -1,6 +1,6 @@
 import type { Reader, Transaction } from './localDatabase';
 
-type SettingKey = 'deviceId' | 'serverClock' | 'lastSyncedAt';
+type SettingKey = 'deviceId' | 'serverClock' | 'lastSyncedAt' | 'recentSearches';
 
 export async function readSetting(reader: Reader, key: SettingKey): Promise<string | null> {
   const row = await reader.getFirst<{ value: string }>('select value from settings where key = ?', [

@@ -8,5 +8,6 @@ export type Topic =
   | 'queue'
   | 'files'
   | 'notifications'
+  | 'recentSearches'
   /** One appraisal's record, queued changes or template. */
   | `appraisal:${string}`;

@@ -1,7 +1,12 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
+import { AppraisalList } from '@/components/list/AppraisalList';
+
+function openAppraisal(appraisalId: string): void {
+  router.navigate(`/tracking/${appraisalId}`);
+}
 
 export default function TrackingScreen(): ReactNode {
-  return <Screen />;
+  return <AppraisalList variant="tracking" onOpen={openAppraisal} />;
 }

@@ -1,7 +1,12 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
+import { AppraisalList } from '@/components/list/AppraisalList';
+
+function openAppraisal(appraisalId: string): void {
+  router.navigate(`/appraisals/${appraisalId}`);
+}
 
 export default function AppraisalsScreen(): ReactNode {
-  return <Screen />;
+  return <AppraisalList variant="valuation" onOpen={openAppraisal} />;
 }

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { listIdentifierHighlights, listTextHighlights } from '../../src/domain/search/highlight';
 import { splitQueryTerms } from '../../src/domain/search/searchQuery';
 import { buildSearchText } from '../../src/domain/search/searchText';
-import { addVocabularyWords, suggestSpelling } from '../../src/domain/search/suggestion';
+import { buildVocabulary, suggestSpelling } from '../../src/domain/search/suggestion';
 
 describe('listTextHighlights', () => {
   it.each([
@@ -39,12 +39,12 @@ describe('listIdentifierHighlights', () => {
 });
 
 describe('suggestSpelling', () => {
-  const vocabulary = new Map();
-  for (const clientName of ['Marta Ibáñez', 'Marta Peña', 'Marla Restrepo']) {
+  const searchTexts = ['Marta Ibáñez', 'Marta Peña', 'Marla Restrepo'].map((clientName) => {
     const fields = { code: 'A-1', address: 'Cra 35', locality: 'Barranquilla', clientName };
     const identifiers = { clientTaxId: null, loanNumber: null, countryCode: 'CO' };
-    addVocabularyWords(vocabulary, buildSearchText({ ...fields, ...identifiers }));
-  }
+    return buildSearchText({ ...fields, ...identifiers });
+  });
+  const vocabulary = buildVocabulary(searchTexts.join(''));
 
   it.each([
     ['ivanez', 'ibanez'],

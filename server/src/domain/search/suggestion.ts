@@ -1,18 +1,20 @@
 import { splitTokens } from './tokens';
 
 /** Maps each normalized word to its number of occurrences. */
-export type Vocabulary = Map<string, number>;
+type Vocabulary = Map<string, number>;
 
+const WORD_PATTERN = /^[a-z]+$/;
 const MIN_CORRECTED_WORD_LENGTH = 4;
 const MIN_TWO_EDIT_WORD_LENGTH = 7;
 const MAX_CORRECTED_WORD_LENGTH = 40;
 
-/** Adds the words of searchText, a value of the search_text column, to vocabulary. */
-export function addVocabularyWords(vocabulary: Vocabulary, searchText: string): void {
-  for (const word of searchText.match(/ [a-z]+(?= )/g) ?? []) {
-    const key = word.slice(1);
-    vocabulary.set(key, (vocabulary.get(key) ?? 0) + 1);
+/** Counts the words of searchTexts: values of the search_text column, concatenated. */
+export function buildVocabulary(searchTexts: string): Vocabulary {
+  const vocabulary: Vocabulary = new Map();
+  for (const term of searchTexts.split(' ')) {
+    if (WORD_PATTERN.test(term)) vocabulary.set(term, (vocabulary.get(term) ?? 0) + 1);
   }
+  return vocabulary;
 }
 
 /** Counts insertions, deletions, substitutions and swaps of neighboring letters. */

@@ -1,0 +1,98 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/spacing';
+import { useTheme } from '@/context/ThemeContext';
+import type { AppraisalListState } from '@/hooks/useAppraisalList';
+import type { LocalSummary } from '@/lib/database/appraisals';
+import { buildCardHighlights } from '@/lib/list/cardHighlights';
+import { splitQueryTerms } from '@domain/search/searchQuery';
+
+import { AppraisalCard, type ListVariant } from './AppraisalCard';
+import { ListFooter } from './ListFooter';
+
+interface CardListProps {
+  list: AppraisalListState;
+  variant: ListVariant;
+  today: string;
+  header: ReactElement | null;
+  emptyState: ReactElement;
+  isRefreshing: boolean;
+  onRefresh: () => void;
+  /** Must keep its identity, or every card re-renders. */
+  onOpen: (appraisalId: string) => void;
+}
+
+const getItemKey = (appraisal: LocalSummary): string => appraisal.id;
+
+export function CardList(props: CardListProps): ReactNode {
+  const { list, variant, today, header, emptyState, isRefreshing, onRefresh, onOpen } = props;
+  const { colors } = useTheme();
+  const listRef = useRef<FlashListRef<LocalSummary>>(null);
+  const [isAtTop, setIsAtTop] = useState(true);
+  useScrollToTop(listRef);
+
+  const { queryText } = list.shownCriteria;
+  const queryTerms = useMemo(() => splitQueryTerms(queryText), [queryText]);
+  const isLocalResult = list.isLocalOnly && queryText !== '';
+
+  const hasHeader = header !== null;
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [list.criteriaKey, hasHeader]);
+
+  const renderItem = useCallback<ListRenderItem<LocalSummary>>(
+    ({ item }) => (
+      <AppraisalCard
+        appraisal={item}
+        variant={variant}
+        highlights={buildCardHighlights(item, queryTerms)}
+        isLocalResult={isLocalResult}
+        today={today}
+        onPress={onOpen}
+      />
+    ),
+    [variant, queryTerms, isLocalResult, today, onOpen],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="appraisal-list"
+      data={list.items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      // At the top a new assignment should appear; further down the visible cards should stay put.
+      maintainVisibleContentPosition={{ disabled: isAtTop }}
+      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
+      onEndReached={list.loadMore}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={onRefresh}
+          tintColor={colors.secondaryText}
+        />
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={<ListFooter list={list} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+});
