@@ -39,7 +39,10 @@ export async function startTestServer({ corsOrigins = [] as string[] } = {}) {
     clock,
     dependencies,
     databaseUrl: temporaryDatabase.url,
-    fixtures: createFixtures(dependencies, baseUrl),
+    fixtures: {
+      ...createFixtures(dependencies, baseUrl),
+      setClockOffset: async (offsetMs: number) => void (clock.offsetMs = offsetMs),
+    },
     async stop() {
       await close();
       await dependencies.database.$client.end();

@@ -1,0 +1,30 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PendingTransitionBar } from '@/components/submit/PendingTransitionBar';
+import { SubmitBar } from '@/components/submit/SubmitBar';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import type { AppraisalWorkspace } from '@/lib/database/appraisals';
+import { isApproved } from '@domain/status';
+
+/** The next step for this user, if there is one. */
+export function AppraisalActionBar({ workspace }: { workspace: AppraisalWorkspace }): ReactNode {
+  const { t } = useTranslation('appraisal');
+  const router = useRouter();
+  const { appraisal, pendingTransition, isEditable } = workspace;
+  if (pendingTransition) return <PendingTransitionBar transition={pendingTransition} />;
+  if (isEditable) return <SubmitBar workspace={workspace} />;
+  if (!isApproved(appraisal.status)) return null;
+  return (
+    <BottomBar>
+      <Button
+        label={t('actions.openReport')}
+        icon="document-text"
+        onPress={() => router.push(`/report/${appraisal.id}`)}
+        style={{ flex: 1 }}
+      />
+    </BottomBar>
+  );
+}

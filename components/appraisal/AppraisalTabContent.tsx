@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { HistoryTab } from '@/components/history/HistoryTab';
+import type { AppraisalWorkspace } from '@/lib/database/appraisals';
+
+import type { AppraisalTab } from './appraisalTabs';
+
+interface AppraisalTabContentProps {
+  workspace: AppraisalWorkspace;
+  tab: AppraisalTab;
+}
+
+export function AppraisalTabContent({ workspace, tab }: AppraisalTabContentProps): ReactNode {
+  switch (tab) {
+    case 'form':
+      return null;
+    case 'photos':
+      return null;
+    case 'location':
+      return null;
+    case 'documents':
+      return null;
+    case 'history':
+      return <HistoryTab workspace={workspace} />;
+  }
+}

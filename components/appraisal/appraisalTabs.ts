@@ -1,0 +1,2 @@
+export const APPRAISAL_TABS = ['form', 'photos', 'location', 'documents', 'history'] as const;
+export type AppraisalTab = (typeof APPRAISAL_TABS)[number];

@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+
+import express from 'express';
+
+import checkDatabaseAccess from './globalSetup';
+import { startTestServer } from './startTestServer';
+
+// The app's tests run in another module system, so they start servers and call fixtures through
+// this process. It prints its URL, and ends when its standard input closes.
+
+await checkDatabaseAccess();
+
+const servers = new Map<string, Awaited<ReturnType<typeof startTestServer>>>();
+
+const control = express().use(express.json({ limit: '50mb' }));
+
+control.post('/start', async (request, response) => {
+  const server = await startTestServer(request.body);
+  servers.set(server.baseUrl, server);
+  response.json({ result: server.baseUrl });
+});
+
+control.post('/stop', async (request, response) => {
+  await servers.get(request.body.baseUrl)?.stop();
+  servers.delete(request.body.baseUrl);
+  response.json({});
+});
+
+control.post('/fixture', async (request, response) => {
+  const { baseUrl, name, parameters } = request.body;
+  const fixture = Reflect.get(servers.get(baseUrl)!.fixtures, name);
+  response.json({ result: await fixture(...parameters) });
+});
+
+const listener = control.listen(0, '127.0.0.1');
+await once(listener, 'listening');
+console.log(`http://127.0.0.1:${(listener.address() as AddressInfo).port}`);
+
+await once(process.stdin.resume(), 'end');
+await Promise.all([...servers.values()].map((server) => server.stop()));
+process.exit(0);

@@ -1,0 +1,5 @@
+const { startBackendProcess } = require('./backendProcess');
+
+module.exports = async () => {
+  globalThis.stopBackendProcess = await startBackendProcess();
+};
