@@ -29,7 +29,9 @@ export function useFieldText(
     },
     formatValue(fieldKey, value) {
       if (fieldKey === LOCATION_FIELD_KEY && isRow(value)) {
-        return [value.lat, value.lng].map((item) => Number(item).toFixed(COORDINATE_DECIMAL_COUNT)).join(', ');
+        return [value.lat, value.lng]
+          .map((item) => Number(item).toFixed(COORDINATE_DECIMAL_COUNT))
+          .join(', ');
       }
       const field = findField(fieldKey);
       const context = { template, formData, countryCode, language, locale };

@@ -44,7 +44,12 @@ export function SignOutSheet({ isVisible, onClose }: SignOutSheetProps): ReactNo
       )}
       {!isOnline && <AppText color="secondaryText">{t('signOut.offline')}</AppText>}
       {pending > 0 && (
-        <Button label={t('signOut.syncFirst')} icon="sync" isLoading={isRefreshing} onPress={() => void syncNow()} />
+        <Button
+          label={t('signOut.syncFirst')}
+          icon="sync"
+          isLoading={isRefreshing}
+          onPress={() => void syncNow()}
+        />
       )}
       <Button
         label={t(unsentCount > 0 ? 'signOut.confirmAnyway' : 'signOut.confirm')}

@@ -16,8 +16,16 @@ export function AppraisalMenu({ workspace }: { workspace: AppraisalWorkspace }):
   const plannedVisit = appraisal.visits.find((visit) => visit.status === 'planned');
 
   const actions: SheetAction[] = [
-    { label: t('assignment.title'), icon: 'information-circle', onPress: () => setOpenSheet('assignment') },
-    { label: t('actions.openReport'), icon: 'document-text', onPress: () => router.push(`/report/${appraisal.id}`) },
+    {
+      label: t('assignment.title'),
+      icon: 'information-circle',
+      onPress: () => setOpenSheet('assignment'),
+    },
+    {
+      label: t('actions.openReport'),
+      icon: 'document-text',
+      onPress: () => router.push(`/report/${appraisal.id}`),
+    },
   ];
   if (isEditable) {
     const params = { appraisalId: appraisal.id, visitId: plannedVisit?.id };
@@ -30,9 +38,22 @@ export function AppraisalMenu({ workspace }: { workspace: AppraisalWorkspace }):
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('common:actions.moreOptions')} onPress={() => setOpenSheet('menu')} />
-      <ActionSheet isVisible={openSheet === 'menu'} title={appraisal.code} actions={actions} onClose={() => setOpenSheet(null)} />
-      <AssignmentSheet isVisible={openSheet === 'assignment'} appraisal={appraisal} onClose={() => setOpenSheet(null)} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common:actions.moreOptions')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      <ActionSheet
+        isVisible={openSheet === 'menu'}
+        title={appraisal.code}
+        actions={actions}
+        onClose={() => setOpenSheet(null)}
+      />
+      <AssignmentSheet
+        isVisible={openSheet === 'assignment'}
+        appraisal={appraisal}
+        onClose={() => setOpenSheet(null)}
+      />
     </>
   );
 }

@@ -22,7 +22,12 @@ interface Notice extends Appearance {
 }
 
 /** The most urgent thing to know: unsent work, the specialist's comment, a lock, or no signal. */
-function useNotice({ appraisal, queuedChanges, isEditable, isReviewable }: AppraisalWorkspace): Notice | null {
+function useNotice({
+  appraisal,
+  queuedChanges,
+  isEditable,
+  isReviewable,
+}: AppraisalWorkspace): Notice | null {
   const { t } = useTranslation('appraisal');
   const { describeErrorCode } = useErrorText();
   const { user } = useSession();
@@ -48,14 +53,23 @@ function useNotice({ appraisal, queuedChanges, isEditable, isReviewable }: Appra
     };
   }
   const lock = { tone: 'neutral', icon: 'lock-closed' } as const;
-  if (status === 'approved' || status === 'delivered') return { ...lock, message: t(`notice.${status}`) };
-  if (user.role === 'appraiser' && status === 'in_review') return { ...lock, message: t('notice.in_review') };
-  if (user.role === 'specialist' && status !== 'in_review') return { ...lock, message: t('notice.notSubmitted') };
+  if (status === 'approved' || status === 'delivered')
+    return { ...lock, message: t(`notice.${status}`) };
+  if (user.role === 'appraiser' && status === 'in_review')
+    return { ...lock, message: t('notice.in_review') };
+  if (user.role === 'specialist' && status !== 'in_review')
+    return { ...lock, message: t('notice.notSubmitted') };
   if (isOnline || !(isEditable || isReviewable)) return null;
   return { tone: 'warning', icon: 'cloud-offline', message: t('notice.offline') };
 }
 
-export function AppraisalNotice({ workspace, isCompact }: { workspace: AppraisalWorkspace; isCompact: boolean }): ReactNode {
+export function AppraisalNotice({
+  workspace,
+  isCompact,
+}: {
+  workspace: AppraisalWorkspace;
+  isCompact: boolean;
+}): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const notice = useNotice(workspace);

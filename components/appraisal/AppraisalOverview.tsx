@@ -24,9 +24,18 @@ export function AppraisalOverview({ appraisal, isCompact }: AppraisalOverviewPro
   const { t } = useTranslation(['appraisal', 'common']);
   const { formatDate, formatDateTime } = useFormatter();
   const { status, statusChangedAt, visitStartsAt } = appraisal;
-  const stageText = t('common:stageProgress', { stage: getStageNumber(status), stageCount: STAGE_COUNT });
-  const date = status === 'scheduled' && visitStartsAt ? formatDateTime(visitStartsAt) : formatDate(statusChangedAt);
-  const propertyType = t(`common:propertyType.${appraisal.propertyType}`, getVocabulary(appraisal.countryCode));
+  const stageText = t('common:stageProgress', {
+    stage: getStageNumber(status),
+    stageCount: STAGE_COUNT,
+  });
+  const date =
+    status === 'scheduled' && visitStartsAt
+      ? formatDateTime(visitStartsAt)
+      : formatDate(statusChangedAt);
+  const propertyType = t(
+    `common:propertyType.${appraisal.propertyType}`,
+    getVocabulary(appraisal.countryCode),
+  );
 
   return (
     <View style={styles.overview}>

@@ -36,7 +36,13 @@ export function AppraisalTabBar({ selectedTab, onSelect }: AppraisalTabBarProps)
         contentContainerStyle={styles.tabs}
       >
         {APPRAISAL_TABS.map((tab) => (
-          <Touchable key={tab} role="tab" aria-selected={tab === selectedTab} onPress={() => onSelect(tab)} style={styles.tab}>
+          <Touchable
+            key={tab}
+            role="tab"
+            aria-selected={tab === selectedTab}
+            onPress={() => onSelect(tab)}
+            style={styles.tab}
+          >
             <View style={[styles.label, tab === selectedTab && styles.selectedLabel]}>
               <AppText
                 variant="metaStrong"
@@ -55,7 +61,11 @@ export function AppraisalTabBar({ selectedTab, onSelect }: AppraisalTabBarProps)
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { borderBottomWidth: 1, borderBottomColor: colors.divider, backgroundColor: colors.surfaceBackground },
+  bar: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.surfaceBackground,
+  },
   tabs: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: SPACING.md },
   tab: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center', paddingHorizontal: SPACING.xs },
   label: {

@@ -17,7 +17,9 @@ interface AssignmentSheetProps {
 export function AssignmentSheet({ appraisal, ...sheetProps }: AssignmentSheetProps): ReactNode {
   const { t } = useTranslation('appraisal');
   const { formatFullDate } = useFormatter();
-  const address = [appraisal.address, appraisal.locality, appraisal.region].filter(Boolean).join(', ');
+  const address = [appraisal.address, appraisal.locality, appraisal.region]
+    .filter(Boolean)
+    .join(', ');
   const rows = [
     { name: 'address', icon: 'location', value: address },
     { name: 'client', icon: 'person', value: appraisal.clientName },
@@ -25,14 +27,20 @@ export function AssignmentSheet({ appraisal, ...sheetProps }: AssignmentSheetPro
     { name: 'taxId', icon: 'id-card', value: appraisal.clientTaxId },
     { name: 'bank', icon: 'business', value: appraisal.bankName },
     { name: 'loanNumber', icon: 'cash', value: appraisal.loanNumber },
-    { name: 'dueDate', icon: 'time', value: appraisal.dueDate && formatFullDate(appraisal.dueDate) },
+    {
+      name: 'dueDate',
+      icon: 'time',
+      value: appraisal.dueDate && formatFullDate(appraisal.dueDate),
+    },
     { name: 'appraiser', icon: 'clipboard', value: appraisal.appraiserName },
   ] as const;
   return (
     <Sheet title={t('assignment.title')} {...sheetProps}>
       <SectionCard layout="rows">
         {rows.map(({ name, icon, value }) =>
-          value ? <ListRow key={name} icon={icon} title={value} subtitle={t(`assignment.${name}`)} /> : null,
+          value ? (
+            <ListRow key={name} icon={icon} title={value} subtitle={t(`assignment.${name}`)} />
+          ) : null,
         )}
       </SectionCard>
     </Sheet>

@@ -15,7 +15,15 @@ interface HistoryEntryProps extends Appearance, PropsWithChildren {
   isLast: boolean;
 }
 
-export function HistoryEntry({ icon, tone, title, authorName, at, isLast, children }: HistoryEntryProps): ReactNode {
+export function HistoryEntry({
+  icon,
+  tone,
+  title,
+  authorName,
+  at,
+  isLast,
+  children,
+}: HistoryEntryProps): ReactNode {
   const styles = useStyles();
   const { formatDateTime } = useFormatter();
   return (

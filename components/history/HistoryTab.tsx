@@ -28,7 +28,9 @@ export function HistoryTab({ workspace }: { workspace: AppraisalWorkspace }): Re
   function getEventTitle({ stage, reviewRound }: StageEvent, isFirst: boolean): string {
     if (stage === 'assigned' && !isFirst) return t('visitCancelled');
     const title = t(`stage.${stage}`);
-    return reviewRound > 1 && stage !== 'delivered' ? t('withRound', { title, reviewRound }) : title;
+    return reviewRound > 1 && stage !== 'delivered'
+      ? t('withRound', { title, reviewRound })
+      : title;
   }
 
   return (

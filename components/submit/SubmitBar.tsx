@@ -30,7 +30,10 @@ export function SubmitBar({ workspace }: { workspace: AppraisalWorkspace }): Rea
   const showToast = useShowToast();
   const [openSheet, setOpenSheet] = useState<'checklist' | 'visit' | null>(null);
   const { appraisal, template } = workspace;
-  const violations = useMemo(() => listSubmitViolations(appraisal, template), [appraisal, template]);
+  const violations = useMemo(
+    () => listSubmitViolations(appraisal, template),
+    [appraisal, template],
+  );
   const plannedVisit = appraisal.visits.find((visit) => visit.status === 'planned');
   const needsVisit = violations.some((violation) => violation.code === 'visit_not_done');
 
@@ -42,7 +45,12 @@ export function SubmitBar({ workspace }: { workspace: AppraisalWorkspace }): Rea
   async function markVisitDone({ id, appraiserId, ...details }: Visit): Promise<void> {
     setOpenSheet(null);
     const payload = { ...details, status: 'done' as const };
-    const isSaved = await saveEdit(appraisal.id, { entity: 'visit', op: 'upsert', entityId: id, payload });
+    const isSaved = await saveEdit(appraisal.id, {
+      entity: 'visit',
+      op: 'upsert',
+      entityId: id,
+      payload,
+    });
     if (isSaved) showToast({ message: t('visit.saved') });
   }
 
@@ -71,7 +79,12 @@ export function SubmitBar({ workspace }: { workspace: AppraisalWorkspace }): Rea
       {needsVisit ? (
         <Button {...visitAction} onPress={continueVisit} style={styles.button} />
       ) : (
-        <Button label={t('submit')} icon="paper-plane" onPress={startSubmit} style={styles.button} />
+        <Button
+          label={t('submit')}
+          icon="paper-plane"
+          onPress={startSubmit}
+          style={styles.button}
+        />
       )}
       <SubmitSheet
         isVisible={openSheet === 'checklist'}

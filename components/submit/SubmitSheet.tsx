@@ -25,7 +25,13 @@ interface SubmitSheetProps {
   onClose: () => void;
 }
 
-export function SubmitSheet({ isVisible, workspace, violations, onFixVisit, onClose }: SubmitSheetProps): ReactNode {
+export function SubmitSheet({
+  isVisible,
+  workspace,
+  violations,
+  onFixVisit,
+  onClose,
+}: SubmitSheetProps): ReactNode {
   const { t } = useTranslation('submit');
   const { haptics } = useServices();
   const router = useRouter();
@@ -52,7 +58,12 @@ export function SubmitSheet({ isVisible, workspace, violations, onFixVisit, onCl
   async function submitAppraisal(): Promise<void> {
     setIsSaving(true);
     const payload = { action: 'submit' as const, expectedStatus: status, reviewRound, comment };
-    const isSaved = await saveEdit(id, { entity: 'statusTransition', op: 'upsert', entityId: id, payload });
+    const isSaved = await saveEdit(id, {
+      entity: 'statusTransition',
+      op: 'upsert',
+      entityId: id,
+      payload,
+    });
     if (isSaved) haptics.play('success');
     setIsSaving(false);
     onClose();
@@ -65,12 +76,25 @@ export function SubmitSheet({ isVisible, workspace, violations, onFixVisit, onCl
       onClose={onClose}
       onDismissed={openChosenTarget}
       footer={
-        isReady && <Button label={t('confirm')} icon="paper-plane" isLoading={isSaving} onPress={() => void submitAppraisal()} />
+        isReady && (
+          <Button
+            label={t('confirm')}
+            icon="paper-plane"
+            isLoading={isSaving}
+            onPress={() => void submitAppraisal()}
+          />
+        )
       }
     >
       {isReady && <AppText color="secondaryText">{t('lockWarning')}</AppText>}
       {isReady && status === 'returned' && (
-        <TextField label={t('commentLabel')} value={comment} onChangeText={setComment} maxLength={MAX_NOTE_LENGTH} multiline />
+        <TextField
+          label={t('commentLabel')}
+          value={comment}
+          onChangeText={setComment}
+          maxLength={MAX_NOTE_LENGTH}
+          multiline
+        />
       )}
       <SectionCard layout="rows">
         {unmetItems.map(({ target, ...text }) => (
@@ -82,7 +106,11 @@ export function SubmitSheet({ isVisible, workspace, violations, onFixVisit, onCl
           />
         ))}
         {metTitles.map((title) => (
-          <ListRow key={title} title={title} leading={<Icon name="checkmark-circle" size={24} tone="success" />} />
+          <ListRow
+            key={title}
+            title={title}
+            leading={<Icon name="checkmark-circle" size={24} tone="success" />}
+          />
         ))}
       </SectionCard>
     </Sheet>

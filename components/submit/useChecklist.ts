@@ -57,7 +57,11 @@ export function useChecklist(
       case 'missing_main_photo':
         return { title: t('unmet.mainPhoto'), target: { tab: 'photos' } };
       case 'missing_location':
-        return { title: t('unmet.location'), subtitle: t('unmet.locationDetail'), target: { tab: 'location' } };
+        return {
+          title: t('unmet.location'),
+          subtitle: t('unmet.locationDetail'),
+          target: { tab: 'location' },
+        };
       case 'missing_document':
         return {
           title: t('unmet.document', { name: getDocumentTypeName(violation.docType) }),

@@ -5,7 +5,11 @@ type Fixtures = Awaited<ReturnType<typeof startTestServer>>['fixtures'];
 
 async function callBackend(path: string, body: object) {
   const url = `${process.env.TEST_BACKEND_URL}${path}`;
-  const response = await nodeAxios.post(url, body, { adapter: 'http', proxy: false, validateStatus: null });
+  const response = await nodeAxios.post(url, body, {
+    adapter: 'http',
+    proxy: false,
+    validateStatus: null,
+  });
   if (response.status !== 200) throw new Error(`Backend call ${path} failed: ${response.data}`);
   return response.data.result;
 }

@@ -10,7 +10,10 @@ async function startBackendProcess() {
   });
   const exited = once(child, 'exit');
   const lines = createInterface({ input: child.stdout });
-  const url = await Promise.race([once(lines, 'line').then(([line]) => line), exited.then(() => null)]);
+  const url = await Promise.race([
+    once(lines, 'line').then(([line]) => line),
+    exited.then(() => null),
+  ]);
   // The child has printed the reason, such as an unreachable PostgreSQL.
   if (url === null) process.exit(1);
   lines.on('line', (line) => console.error(line));

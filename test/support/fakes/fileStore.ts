@@ -15,7 +15,8 @@ export function createNodeFileStore(getDirectory: () => string): FileStore {
   }
 
   return {
-    importFile: async (uri, relativePath) => fs.renameSync(fileURLToPath(uri), preparePath(relativePath)),
+    importFile: async (uri, relativePath) =>
+      fs.renameSync(fileURLToPath(uri), preparePath(relativePath)),
     deleteTemporaryFile: async (uri) => fs.rmSync(fileURLToPath(uri), { force: true }),
     writeBytes: async (relativePath, bytes) => fs.writeFileSync(preparePath(relativePath), bytes),
     appendBytes: async (relativePath, bytes) => fs.appendFileSync(preparePath(relativePath), bytes),
@@ -38,7 +39,8 @@ export function createNodeFileStore(getDirectory: () => string): FileStore {
         .filter((relativePath) => fs.statSync(resolvePath(relativePath)).isFile());
     },
     createMultipartFile: async (bytes) => ({
-      appendTo: (formData, fieldName) => formData.append(fieldName, new File([bytes], 'part') as never),
+      appendTo: (formData, fieldName) =>
+        formData.append(fieldName, new File([bytes], 'part') as never),
       release: async () => undefined,
     }),
   };

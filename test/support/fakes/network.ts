@@ -1,4 +1,9 @@
-import { AxiosError, type AxiosAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import {
+  AxiosError,
+  type AxiosAdapter,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 
 import type { NetworkService } from '@/lib/services';
 
@@ -15,9 +20,14 @@ export function createNetworkError(request: InternalAxiosRequestConfig) {
 }
 
 /** Answers as an HTTP server would, without reaching the real one. */
-export async function respondWith(request: InternalAxiosRequestConfig, status: number, data: unknown) {
+export async function respondWith(
+  request: InternalAxiosRequestConfig,
+  status: number,
+  data: unknown,
+) {
   const response = { status, statusText: '', data, headers: {}, config: request };
-  if (status >= 400) throw new AxiosError(`HTTP ${status}`, undefined, request, undefined, response);
+  if (status >= 400)
+    throw new AxiosError(`HTTP ${status}`, undefined, request, undefined, response);
   return response;
 }
 
