@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppraisalThumbnail } from '@/components/media/AppraisalThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { StageBar } from '@/components/ui/StageBar';
 import { StatusBadge } from '@/components/ui/StatusBadge';
@@ -11,8 +12,6 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { FullAppraisal } from '@domain/appraisal';
 import { getStageNumber, STAGE_COUNT } from '@domain/status';
 import { getVocabulary } from '@domain/vocabulary';
-
-import { PropertyIllustration } from './PropertyIllustration';
 
 interface AppraisalOverviewProps {
   appraisal: FullAppraisal;
@@ -40,7 +39,7 @@ export function AppraisalOverview({ appraisal, isCompact }: AppraisalOverviewPro
   return (
     <View style={styles.overview}>
       <View style={styles.row}>
-        {!isCompact && <PropertyIllustration propertyType={appraisal.propertyType} size={56} />}
+        {!isCompact && <AppraisalThumbnail appraisal={appraisal} size={56} />}
         <View style={styles.text}>
           <AppText variant="cardTitle" numberOfLines={isCompact ? 1 : 2}>
             {appraisal.address}

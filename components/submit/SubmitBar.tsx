@@ -39,7 +39,7 @@ export function SubmitBar({ workspace }: { workspace: AppraisalWorkspace }): Rea
 
   function continueVisit(): void {
     if (plannedVisit) setOpenSheet('visit');
-    else router.push({ pathname: '/visits/edit', params: { appraisalId: appraisal.id } });
+    else router.push({ pathname: '/visit', params: { appraisalId: appraisal.id } });
   }
 
   async function markVisitDone({ id, appraiserId, ...details }: Visit): Promise<void> {

@@ -33,6 +33,8 @@ export async function renderApp(options: RenderOptions = {}) {
 
   const device = createFakeDeviceServices(phone.directories.cache, options.localeTag);
   const services = { ...phone.services, ...device.services };
+  // Real SQLite and HTTP resolve outside act(), so the tests wait for what appears instead.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const view = render(
     <ServicesContext value={services}>
       <ExpoRoot context={getMockContext('./app') as ExpoRootProps['context']} location={route} />
