@@ -6,7 +6,7 @@ import { DOCUMENT_MIME_TYPES } from '@domain/appraisal';
 export const documentPicker: DocumentPickerService = {
   async pickFiles() {
     const { assets } = await getDocumentAsync({
-      type: [...DOCUMENT_MIME_TYPES],
+      type: [...DOCUMENT_MIME_TYPES, 'image/heic', 'image/heif'],
       multiple: true,
       copyToCacheDirectory: true,
     });

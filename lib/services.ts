@@ -132,7 +132,7 @@ export interface PickedFile {
 }
 
 export interface DocumentPickerService {
-  /** Offers PDF, JPEG and PNG files. Returns no files when the user cancels. */
+  /** Offers PDF, JPEG, PNG and HEIC files. Returns no files when the user cancels. */
   pickFiles(): Promise<PickedFile[]>;
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { DocumentsTab } from '@/components/documents/DocumentsTab';
 import { HistoryTab } from '@/components/history/HistoryTab';
 import type { AppraisalWorkspace } from '@/lib/database/appraisals';
 
@@ -19,7 +20,7 @@ export function AppraisalTabContent({ workspace, tab }: AppraisalTabContentProps
     case 'location':
       return null;
     case 'documents':
-      return null;
+      return <DocumentsTab workspace={workspace} />;
     case 'history':
       return <HistoryTab workspace={workspace} />;
   }

@@ -71,6 +71,9 @@ export const MIGRATIONS: string[] = [
     primary key (entity_id, variant)
   );
 
+  -- Camera pages that are not yet a PDF. They are unsent work, so sign-out keeps them.
+  create table scan_drafts (appraisal_id text primary key, draft_json text not null);
+
   create table settings (key text primary key, value text not null);
   `,
 ];

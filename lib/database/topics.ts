@@ -7,6 +7,7 @@ export type Topic =
   | 'visits'
   | 'queue'
   | 'files'
+  | 'scans'
   | 'notifications'
   | 'recentSearches'
   /** One appraisal's record, queued changes or template. */

@@ -4,6 +4,7 @@ import {
   userProfileSchema,
   type Credentials,
 } from '../api/authRequests';
+import { cleanUpFiles } from '../files/cleanUp';
 import { deleteFiles, deleteSentFileRows } from '../files/localFiles';
 import type { CoreServices } from '../services';
 import { disconnectSession, type Login, type UserSession } from './userSession';
@@ -63,6 +64,7 @@ export async function signOut(session: UserSession): Promise<void> {
   if (tokens) requestLogout(services.http, tokens).catch(() => undefined);
   try {
     await purgeSyncedData(session);
+    await cleanUpFiles(session);
   } finally {
     await session.database.close();
   }

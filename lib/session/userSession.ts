@@ -3,6 +3,7 @@ import type { UserProfile } from '@domain/user';
 import { createApiClient } from '../api/apiClient';
 import { openLocalDatabase, type LocalDatabase } from '../database/localDatabase';
 import { readSetting, writeSetting } from '../database/settings';
+import { cleanUpFiles } from '../files/cleanUp';
 import type { CoreServices, Tokens } from '../services';
 import { openServerClock, SYSTEM_CLOCK, type Clock } from '../sync/clock';
 import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
@@ -43,6 +44,10 @@ export async function openUserSession(
     onChangesQueued: () => syncEngine.scheduleEditSync(),
   };
   const syncEngine = createSyncEngine(context, clock, await readSetting(database, 'lastSyncedAt'));
+  // A full disk must not prevent the launch; the next one tries again.
+  await cleanUpFiles(context).catch((error: unknown) =>
+    console.warn('File clean-up failed', error),
+  );
   return { ...context, syncEngine };
 }
 

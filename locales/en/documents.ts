@@ -46,7 +46,6 @@ export default {
     too_many_documents: '“{{fileName}}” exceeds the maximum of {{maxCount}} documents.',
   },
   card: {
-    open: 'Open {{type}}, {{fileName}}',
     options: 'Options for {{fileName}}',
     uploadProgress: 'Upload progress',
   },
@@ -62,7 +61,6 @@ export default {
   },
   offline: {
     download: 'Download for offline review',
-    size: 'Documents and photos',
     downloading: 'Downloading {{doneCount}} of {{fileCount}}',
     available: 'Documents and photos are available offline',
     failed: 'The download was interrupted. It will continue where it stopped.',
@@ -88,7 +86,6 @@ export default {
     unlock: 'Open',
     removedTitle: 'This document is gone',
     removedMessage: 'It was deleted or replaced by another one.',
-    shareFailed: 'The file could not be shared.',
   },
   review: {
     title: 'Review',
@@ -105,13 +102,12 @@ export default {
     accept: 'Mark reviewed',
     acceptAndNext: 'Reviewed, next',
     undo: 'Undo',
-    expand: 'Show the review',
-    collapse: 'Hide the review',
+    discardTitle: 'Leave without saving the note?',
+    discardMessage: 'A note is saved when you mark its document reviewed or flag it.',
     finished: 'No documents left to review',
   },
   scan: {
     title: 'Scan',
-    fileName: '{{type}} {{date}}',
     emptyTitle: 'Photograph one page at a time',
     emptyMessage: 'Lay the page on a flat surface in good light. All pages are saved as one PDF.',
     takePage: 'Add page',

@@ -51,7 +51,6 @@ export default {
     too_many_documents: '«{{fileName}}» supera el máximo de {{maxCount}} documentos.',
   },
   card: {
-    open: 'Abrir {{type}}, {{fileName}}',
     options: 'Opciones de {{fileName}}',
     uploadProgress: 'Avance del envío',
   },
@@ -67,7 +66,6 @@ export default {
   },
   offline: {
     download: 'Descargar para revisar sin conexión',
-    size: 'Documentos y fotos',
     downloading: 'Descargando {{doneCount}} de {{fileCount}}',
     available: 'Documentos y fotos disponibles sin conexión',
     failed: 'La descarga se interrumpió. Continuará donde quedó.',
@@ -93,7 +91,6 @@ export default {
     unlock: 'Abrir',
     removedTitle: 'El documento ya no está',
     removedMessage: 'Se eliminó o se reemplazó por otro.',
-    shareFailed: 'No se pudo compartir el archivo.',
   },
   review: {
     title: 'Revisión',
@@ -110,13 +107,12 @@ export default {
     accept: 'Revisado',
     acceptAndNext: 'Revisado y seguir',
     undo: 'Deshacer',
-    expand: 'Mostrar la revisión',
-    collapse: 'Ocultar la revisión',
+    discardTitle: '¿Salir sin guardar la nota?',
+    discardMessage: 'La nota se guarda al marcar el documento como revisado o al observarlo.',
     finished: 'No quedan documentos por revisar',
   },
   scan: {
     title: 'Escanear',
-    fileName: '{{type}} {{date}}',
     emptyTitle: 'Fotografía hoja por hoja',
     emptyMessage:
       'Apoya la hoja en una superficie plana y con buena luz. Todas se guardan en un solo PDF.',

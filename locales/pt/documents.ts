@@ -52,7 +52,6 @@ export default {
     too_many_documents: '“{{fileName}}” passa do máximo de {{maxCount}} documentos.',
   },
   card: {
-    open: 'Abrir {{type}}, {{fileName}}',
     options: 'Opções de {{fileName}}',
     uploadProgress: 'Progresso do envio',
   },
@@ -68,7 +67,6 @@ export default {
   },
   offline: {
     download: 'Baixar para revisar sem conexão',
-    size: 'Documentos e fotos',
     downloading: 'Baixando {{doneCount}} de {{fileCount}}',
     available: 'Documentos e fotos disponíveis sem conexão',
     failed: 'O download foi interrompido. Ele continuará de onde parou.',
@@ -94,7 +92,6 @@ export default {
     unlock: 'Abrir',
     removedTitle: 'O documento não está mais aqui',
     removedMessage: 'Ele foi excluído ou substituído por outro.',
-    shareFailed: 'Não foi possível compartilhar o arquivo.',
   },
   review: {
     title: 'Revisão',
@@ -111,13 +108,12 @@ export default {
     accept: 'Revisado',
     acceptAndNext: 'Revisado, seguir',
     undo: 'Desfazer',
-    expand: 'Mostrar a revisão',
-    collapse: 'Ocultar a revisão',
+    discardTitle: 'Sair sem salvar a nota?',
+    discardMessage: 'A nota é salva ao marcar o documento como revisado ou ao ressalvá-lo.',
     finished: 'Não há mais documentos para revisar',
   },
   scan: {
     title: 'Digitalizar',
-    fileName: '{{type}} {{date}}',
     emptyTitle: 'Fotografe uma folha por vez',
     emptyMessage:
       'Apoie a folha em uma superfície plana e bem iluminada. Todas são salvas em um só PDF.',

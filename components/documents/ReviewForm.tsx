@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { TextField } from '@/components/ui/TextField';
+import { SPACING } from '@/constants/spacing';
+import { useServices } from '@/context/ServicesContext';
+import type { DocumentReviewStatus } from '@domain/appraisal';
+import { MAX_NOTE_LENGTH } from '@domain/limits';
+
+interface ReviewFormProps {
+  note: string;
+  hasNextDocument: boolean;
+  onChangeNote: (note: string) => void;
+  onSubmit: (reviewStatus: DocumentReviewStatus) => void;
+}
+
+export function ReviewForm({
+  note,
+  hasNextDocument,
+  onChangeNote,
+  onSubmit,
+}: ReviewFormProps): ReactNode {
+  const { t } = useTranslation('documents');
+  const { haptics } = useServices();
+  const [wasFlagRefused, setWasFlagRefused] = useState(false);
+  const isNoteEmpty = note.trim() === '';
+
+  function flagDocument(): void {
+    setWasFlagRefused(isNoteEmpty);
+    if (isNoteEmpty) haptics.play('warning');
+    else onSubmit('flagged');
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('review.note')}
+        isLabelHidden
+        placeholder={t('review.notePlaceholder')}
+        value={note}
+        onChangeText={onChangeNote}
+        error={wasFlagRefused && isNoteEmpty ? t('review.noteRequired') : undefined}
+        maxLength={MAX_NOTE_LENGTH}
+        returnKeyType="done"
+      />
+      <View style={styles.buttons}>
+        <Button
+          label={t('review.flag')}
+          icon="flag"
+          variant="outline"
+          onPress={flagDocument}
+          style={styles.flagButton}
+        />
+        <Button
+          label={hasNextDocument ? t('review.acceptAndNext') : t('review.accept')}
+          icon="checkmark"
+          onPress={() => onSubmit('reviewed')}
+          style={styles.acceptButton}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  flagButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+  acceptButton: { flexGrow: 2, paddingHorizontal: SPACING.sm },
+});
