@@ -1,14 +1,15 @@
 import type { FormValues, JsonValue } from '../appraisal';
 import { getCountry, type Language } from '../countries';
 import { readDecimal } from '../numbers/decimal';
-import { formatArea, formatDecimal, formatExactMoney } from '../numbers/numberFormat';
+import { formatArea, formatPlainNumber, formatExactMoney } from '../numbers/numberFormat';
 import { getValuationCurrencyCode } from '../valuation/exchangeRate';
 import { isCalendarDate, isEmptyValue, readRows, readText, readTextList } from './formValues';
+import { isRowField } from './rowFields';
 import {
   translateTemplateText,
+  type FieldRules,
   type SemanticType,
   type TemplateDefinition,
-  type TemplateField,
 } from './template';
 
 export interface FieldFormatContext {
@@ -32,13 +33,13 @@ const VALUATION_AMOUNTS: SemanticType[] = ['landUnitValue', 'improvementsValue',
 
 /** Valuation amounts are in the valuation currency; fees, rents and taxes in the country's. */
 export function getFieldCurrencyCode(
-  field: Pick<TemplateField, 'semanticType'>,
+  field: FieldRules,
   valuationCurrencyCode: string,
   countryCode: string,
 ): string {
-  return field.semanticType && VALUATION_AMOUNTS.includes(field.semanticType)
-    ? valuationCurrencyCode
-    : getCountry(countryCode).currencyCode;
+  const isValuationAmount =
+    isRowField(field) || VALUATION_AMOUNTS.some((type) => type === field.semanticType);
+  return isValuationAmount ? valuationCurrencyCode : getCountry(countryCode).currencyCode;
 }
 
 /** Formats in UTC, so that the day is the same in every time zone. */
@@ -51,11 +52,7 @@ export function formatCalendarDate(date: string, locale: string): string {
   }).format(new Date(`${date}T00:00:00Z`));
 }
 
-function formatNumericValue(
-  field: TemplateField,
-  value: string,
-  context: FieldFormatContext,
-): string {
+function formatNumericValue(field: FieldRules, value: string, context: FieldFormatContext): string {
   const { template, formData, countryCode, locale } = context;
   if (field.type === 'area') return formatArea(value, locale);
   if (field.type === 'money') {
@@ -63,7 +60,7 @@ function formatNumericValue(
     const currencyCode = getFieldCurrencyCode(field, valuationCurrencyCode, countryCode);
     return formatExactMoney(value, currencyCode, locale);
   }
-  return [formatDecimal(value, locale), field.unit].filter(Boolean).join('\u00A0');
+  return [formatPlainNumber(value, locale), field.unit].filter(Boolean).join('\u00A0');
 }
 
 function formatRow(row: FormValues, currencyCode: string, locale: string): string {
@@ -80,7 +77,7 @@ function formatRow(row: FormValues, currencyCode: string, locale: string): strin
 
 /** Any stored value as text. An empty value gives '', an invalid draft its typed text. */
 export function formatFieldValue(
-  field: TemplateField,
+  field: FieldRules,
   value: JsonValue | undefined,
   context: FieldFormatContext,
 ): string {

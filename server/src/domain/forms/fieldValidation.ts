@@ -6,7 +6,7 @@ import { readDecimal } from '../numbers/decimal';
 import { getValuationCurrencyCode } from '../valuation/exchangeRate';
 import { getSemanticValue, isCalendarDate, isEmptyValue, isRow } from './formValues';
 import { listRowFields, MAX_ROW_COUNT, type RowField } from './rowFields';
-import type { TemplateDefinition, TemplateField } from './template';
+import type { FieldRules, TemplateDefinition, TemplateField } from './template';
 
 export const MAX_AREA_SQUARE_METERS = 1_000_000;
 
@@ -38,8 +38,6 @@ export interface FieldViolation extends ValueViolation {
   fieldKey: string;
 }
 
-type FieldRules = Omit<TemplateField, 'label'>;
-
 function findNumberViolation(field: FieldRules, value: JsonValue): ValueViolation | null {
   const number = readDecimal(value);
   if (!number) return { code: 'invalid_number' };
@@ -57,13 +55,17 @@ function findNumberViolation(field: FieldRules, value: JsonValue): ValueViolatio
   return field.isInteger && !number.eq(number.round()) ? { code: 'not_integer' } : null;
 }
 
+export function getMaxTextLength(field: FieldRules): number {
+  return field.type === 'long_text' ? MAX_NOTE_LENGTH : MAX_SHORT_TEXT_LENGTH;
+}
+
 function findTextViolation(
   field: FieldRules,
   value: JsonValue,
   countryCode: string,
 ): ValueViolation | null {
   if (typeof value !== 'string') return { code: 'invalid_value' };
-  const limit = field.type === 'long_text' ? MAX_NOTE_LENGTH : MAX_SHORT_TEXT_LENGTH;
+  const limit = getMaxTextLength(field);
   if (value.length > limit) return { code: 'text_too_long', limit };
   if (field.type !== 'identifier') return null;
   const { status } = checkIdentifier(value, field.identifierType ?? 'tax_id', countryCode);

@@ -1,5 +1,5 @@
 import { CONDITION_CLASSES } from '../valuation/depreciation';
-import type { AdjustmentFactor, FieldType, TemplateDefinition, TemplateField } from './template';
+import type { AdjustmentFactor, FieldRules, FieldType, TemplateDefinition } from './template';
 
 export const MAX_ROW_COUNT = 30;
 
@@ -19,12 +19,26 @@ export type RowFieldKey =
   | AdjustmentFactor;
 
 /** A column of a building block or comparable. The app and the report translate its key. */
-export interface RowField extends Omit<TemplateField, 'label'> {
+export interface RowField extends FieldRules {
   key: RowFieldKey;
+  isRowField: true;
+}
+
+export function isRowField(field: FieldRules): field is RowField {
+  return 'isRowField' in field;
 }
 
 function defineRowField(key: RowFieldKey, type: FieldType, rules: Partial<RowField>): RowField {
-  return { key, type, required: false, options: null, min: null, max: null, ...rules };
+  return {
+    key,
+    type,
+    isRowField: true,
+    required: false,
+    options: null,
+    min: null,
+    max: null,
+    ...rules,
+  };
 }
 
 const BUILDING_BLOCK_FIELDS = [

@@ -73,6 +73,8 @@ export interface TemplateField {
   identifierType?: IdentifierType;
 }
 
+export type FieldRules = Omit<TemplateField, 'label'>;
+
 export interface TemplateSection {
   key: string;
   label: string;

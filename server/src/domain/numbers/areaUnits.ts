@@ -11,9 +11,9 @@ const SQUARE_METERS_PER_UNIT = {
 export type AreaUnit = keyof typeof SQUARE_METERS_PER_UNIT;
 
 export function convertToSquareMeters(area: string, unit: AreaUnit): string {
-  return new Big(area).times(SQUARE_METERS_PER_UNIT[unit]).round(4).toFixed();
+  return new Big(area).times(SQUARE_METERS_PER_UNIT[unit]).round(10).toFixed();
 }
 
 export function convertFromSquareMeters(squareMeters: string, unit: AreaUnit): string {
-  return new Big(squareMeters).div(SQUARE_METERS_PER_UNIT[unit]).round(8).toFixed();
+  return new Big(squareMeters).div(SQUARE_METERS_PER_UNIT[unit]).round(10).toFixed();
 }

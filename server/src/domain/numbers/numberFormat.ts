@@ -32,6 +32,14 @@ export function formatDecimal(value: string, locale: string, fractionDigits?: nu
   return formatWithSeparators(new Big(value).toFixed(fractionDigits), getNumberSeparators(locale));
 }
 
+/** Leaves a number under 10,000 ungrouped, because it may be a year. */
+export function formatPlainNumber(value: string, locale: string): string {
+  const text = formatDecimal(value, locale);
+  return new Big(value).abs().lt(10_000)
+    ? text.replace(getNumberSeparators(locale).group, '')
+    : text;
+}
+
 export function formatMoney(amount: string, currencyCode: string, locale: string): string {
   const { symbol, fractionDigits } = getCurrency(currencyCode);
   return symbol + NO_BREAK_SPACE + formatDecimal(amount, locale, fractionDigits);

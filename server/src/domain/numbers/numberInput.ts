@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { getCountry } from '../countries';
 import { CURRENCY_SYMBOLS } from '../currencies';
 import { isDecimalString } from './decimal';
-import { formatWithSeparators } from './numberFormat';
+import { getNumberSeparators } from './numberFormat';
 
 export type NumberInputResult =
   { value: string; alternativeValue?: string } | { errorCode: 'empty' | 'invalid_number' };
@@ -62,8 +62,30 @@ function removeGroupSeparator(separator: string, _offset: number, digits: string
   return separator === digits.match(/[.,]/)?.[0] ? '' : separator;
 }
 
-/** The editable text of a stored decimal; parseNumberInput reads it back as the same value. */
-export function formatNumberInput(value: string, countryCode: string): string {
-  const decimal = getCountry(countryCode).decimalSeparator;
-  return formatWithSeparators(value, { decimal, group: decimal === '.' ? ',' : '.' });
+function countCommonPrefix(first: string, second: string): number {
+  const index = [...first].findIndex((character, offset) => character !== second[offset]);
+  return index < 0 ? first.length : index;
+}
+
+/**
+ * Returns the text to parse after the first edit of a number that the app formatted for `locale`.
+ * Its separators are not the user's: without this, backspace would turn 1.250 into 1.25.
+ */
+export function unformatEditedNumber(
+  formattedText: string,
+  editedText: string,
+  locale: string,
+  countryCode: string,
+): string {
+  const prefixLength = countCommonPrefix(formattedText, editedText);
+  const suffixLength = Math.min(formattedText.length, editedText.length) - prefixLength;
+  const suffix = formattedText.slice(formattedText.length - suffixLength);
+  const isInsertionOrDeletion = editedText.endsWith(suffix);
+  if (!isInsertionOrDeletion) return editedText;
+
+  const { group, decimal } = getNumberSeparators(locale);
+  const unformatPart = (part: string): string =>
+    part.split(group).join('').replace(decimal, getCountry(countryCode).decimalSeparator);
+  const insertedText = editedText.slice(prefixLength, editedText.length - suffixLength);
+  return unformatPart(formattedText.slice(0, prefixLength)) + insertedText + unformatPart(suffix);
 }

@@ -1,10 +1,10 @@
-import { getCountry } from '../../domain/countries';
 import { findSemanticField } from '../../domain/forms/template';
 import {
   formatDecimal,
   formatFractionAsPercent,
   formatMoney,
 } from '../../domain/numbers/numberFormat';
+import { listAmountTexts } from '../../domain/valuation/amountFormat';
 import { convertAmount, type ConvertedAmount } from '../../domain/valuation/exchangeRate';
 import type { ValuationWarning } from '../../domain/valuation/valuationWarnings';
 import {
@@ -129,36 +129,22 @@ export function* createMarketBlocks(canvas: Canvas, content: ReportContent): Gen
   if (market.comparables.length > 1) yield createComparableChart(canvas, market, content);
 }
 
-function formatAmounts(
-  { localAmount, secondaryAmount }: ConvertedAmount,
-  { countryCode, locale }: ReportContent,
-): string {
-  const { currencyCode, secondaryCurrencyCode = currencyCode } = getCountry(countryCode);
-  return [
-    localAmount && formatMoney(localAmount, currencyCode, locale),
-    secondaryAmount && formatMoney(secondaryAmount, secondaryCurrencyCode, locale),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
-
 export function* createConclusionBlocks(canvas: Canvas, content: ReportContent): Generator<Block> {
   if (!findSemanticField(content.template, 'concludedValue')) return;
   const labels = content.text.valuation;
   const { cost, market, realization, currencyCode, exchangeRate } = content.valuation;
+  const formatAmounts = (amount: ConvertedAmount): string =>
+    listAmountTexts(amount, content.countryCode, content.locale).join(' · ');
   const formatApproach = (value: string | null | undefined): string =>
     value
-      ? formatAmounts(
-          convertAmount(value, currencyCode, content.countryCode, exchangeRate),
-          content,
-        )
+      ? formatAmounts(convertAmount(value, currencyCode, content.countryCode, exchangeRate))
       : '';
   const approachBlocks = createEntryBlocks(canvas, [
     { label: labels.costValue, value: formatApproach(cost?.value) },
     { label: labels.steps.marketValue, value: formatApproach(market?.value) },
     {
       label: labels.realizationValue,
-      value: realization ? formatAmounts(realization, content) : '',
+      value: realization ? formatAmounts(realization) : '',
     },
   ]);
   yield createHeading(canvas, labels.conclusion);

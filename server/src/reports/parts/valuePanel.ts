@@ -1,8 +1,7 @@
 import { getCountry } from '../../domain/countries';
-import { getCurrencyLabel } from '../../domain/currencies';
 import { formatCalendarDate } from '../../domain/forms/fieldFormat';
-import { formatExactMoney, formatMoney } from '../../domain/numbers/numberFormat';
-import { capitalizeSentence, formatLegalAmount } from '../../domain/words/amountInWords';
+import { formatMoney } from '../../domain/numbers/numberFormat';
+import { formatAmountSentence, formatRateEquation } from '../../domain/valuation/amountFormat';
 import type { Canvas } from '../pdf/canvas';
 import type { Block } from '../pdf/pagination';
 import { COLORS, TEXT_STYLES, type TextStyle } from '../pdf/styles';
@@ -16,12 +15,6 @@ interface PanelLine {
 const PADDING = 16;
 const LINE_GAP = 2;
 
-function formatWords(amount: string, currencyCode: string, countryCode: string): string {
-  // A mistyped draft can exceed the range that has words.
-  if (Number(amount) > Number.MAX_SAFE_INTEGER) return '';
-  return capitalizeSentence(formatLegalAmount(amount, currencyCode, countryCode));
-}
-
 function listAmountLines(canvas: Canvas, content: ReportContent, width: number): PanelLine[] {
   const { valuation, countryCode, locale, text } = content;
   const { currencyCode, secondaryCurrencyCode = currencyCode } = getCountry(countryCode);
@@ -34,7 +27,7 @@ function listAmountLines(canvas: Canvas, content: ReportContent, width: number):
   ];
   if (localAmount) {
     lines.push({
-      text: formatWords(localAmount, currencyCode, countryCode),
+      text: formatAmountSentence(localAmount, currencyCode, countryCode),
       style: TEXT_STYLES.body,
     });
   }
@@ -44,13 +37,13 @@ function listAmountLines(canvas: Canvas, content: ReportContent, width: number):
   lines.push(
     { text: secondaryFigure, style: TEXT_STYLES.title },
     {
-      text: formatWords(secondaryAmount, secondaryCurrencyCode, countryCode),
+      text: formatAmountSentence(secondaryAmount, secondaryCurrencyCode, countryCode),
       style: TEXT_STYLES.body,
     },
   );
   if (valuation.exchangeRate) {
-    const { rate, rateDate } = valuation.exchangeRate;
-    const equation = `1 ${getCurrencyLabel(secondaryCurrencyCode)} = ${formatExactMoney(rate, currencyCode, locale)}`;
+    const { rateDate } = valuation.exchangeRate;
+    const equation = formatRateEquation(valuation.exchangeRate, countryCode, locale);
     lines.push({
       text: text.valuation.formatRate(equation, formatCalendarDate(rateDate, locale)),
       style: TEXT_STYLES.label,

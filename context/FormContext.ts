@@ -1,0 +1,26 @@
+import type { FormTemplate } from '@domain/forms/template';
+import { createContext, useSyncExternalStore } from 'react';
+
+import type { FormState, FormStore } from '@/lib/form/formStore';
+
+import { useRequiredContext } from './useRequiredContext';
+
+/** Constant while the Form tab is open; values are read through useFormState. */
+export interface OpenForm {
+  store: FormStore;
+  template: FormTemplate;
+  countryCode: string;
+  isEditable: boolean;
+}
+
+export const FormContext = createContext<OpenForm | null>(null);
+
+export function useOpenForm(): OpenForm {
+  return useRequiredContext(FormContext, 'FormContext');
+}
+
+/** Renders again only when the selected value changes, so `select` must not build an object. */
+export function useFormState<Value>(select: (state: FormState) => Value): Value {
+  const { store } = useOpenForm();
+  return useSyncExternalStore(store.subscribe, () => select(store.getState()));
+}
