@@ -1,7 +1,6 @@
 import type es from '../es/report';
 
 export default {
-  title: 'Report',
   titleWithCode: 'Report {{code}}',
   open: 'View PDF report',
   preparing: 'Preparing the report',

@@ -1,5 +1,4 @@
 export default {
-  title: 'Informe',
   titleWithCode: 'Informe {{code}}',
   open: 'Ver informe en PDF',
   preparing: 'Preparando el informe',

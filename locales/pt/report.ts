@@ -1,7 +1,6 @@
 import type es from '../es/report';
 
 export default {
-  title: 'Laudo',
   titleWithCode: 'Laudo {{code}}',
   open: 'Ver laudo em PDF',
   preparing: 'Preparando o laudo',
