@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DocumentsTab } from '@/components/documents/DocumentsTab';
+import { FormTab } from '@/components/form/FormTab';
 import { HistoryTab } from '@/components/history/HistoryTab';
 import type { AppraisalWorkspace } from '@/lib/database/appraisals';
 
@@ -14,7 +15,7 @@ interface AppraisalTabContentProps {
 export function AppraisalTabContent({ workspace, tab }: AppraisalTabContentProps): ReactNode {
   switch (tab) {
     case 'form':
-      return null;
+      return <FormTab workspace={workspace} />;
     case 'photos':
       return null;
     case 'location':

@@ -47,22 +47,17 @@ const FormContent = memo(function FormContent({ appraisalId }: { appraisalId: st
     );
   }, []);
 
-  const summary = (
-    <>
-      <ValuationCard />
-      <ReportButton appraisalId={appraisalId} />
-    </>
-  );
   return (
     <ScrollToViewContext value={scrollToView}>
       {isEditable && <FormToolbar sections={sections} />}
       <ScrollContent ref={scrollRef}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
-          {!isEditable && summary}
+          {!isEditable && <ValuationCard />}
           {sections.slice(0, sectionCount).map((section) => (
             <FormSectionCard key={section.key} section={section} />
           ))}
-          {isEditable && summary}
+          {isEditable && <ValuationCard />}
+          <ReportButton appraisalId={appraisalId} />
         </View>
       </ScrollContent>
     </ScrollToViewContext>

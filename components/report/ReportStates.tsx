@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { ViewerMessage } from '@/components/viewer/ViewerMessage';
+import { SPACING } from '@/constants/spacing';
 import { useErrorText } from '@/hooks/useErrorText';
 import { hasErrorCode, isUnreachable } from '@/lib/api/apiError';
 
@@ -18,7 +19,7 @@ export function ReportSkeleton(): ReactNode {
       <AppText variant="meta" color="secondaryText">
         {t('preparing')}
       </AppText>
-      <SkeletonGroup>
+      <SkeletonGroup style={{ gap: SPACING.md }}>
         <Skeleton height={72} />
         <Skeleton height={220} />
         <Skeleton height={20} width="60%" />

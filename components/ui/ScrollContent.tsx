@@ -1,6 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { RefreshControl, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/spacing';
@@ -11,6 +14,7 @@ interface ScrollContentProps extends PropsWithChildren {
   /** Enables pull to refresh. */
   onRefresh?: () => void;
   contentStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A padded column that scrolls, clears the home bar and keeps the focused field above the keyboard. */
@@ -18,12 +22,14 @@ export function ScrollContent({
   isRefreshing = false,
   onRefresh,
   contentStyle,
+  ref,
   children,
 }: ScrollContentProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={2 * SPACING.xxl}
       keyboardShouldPersistTaps="handled"
       refreshControl={

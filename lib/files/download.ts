@@ -36,7 +36,7 @@ const requestSemaphore = new Semaphore(3);
 const downloadsByPath = new Map<string, Promise<void>>();
 
 /** XMLHttpRequest gives an ArrayBuffer, and Node's HTTP client a Buffer. */
-function readResponseBytes(data: unknown): Uint8Array {
+export function readResponseBytes(data: unknown): Uint8Array {
   if (ArrayBuffer.isView(data))
     return new Uint8Array(data.buffer, data.byteOffset, data.byteLength);
   return new Uint8Array(data instanceof ArrayBuffer ? data : new ArrayBuffer(0));
