@@ -28,6 +28,7 @@ interface AppraisalCardProps {
   highlights: CardHighlights;
   /** Labels a search result that the server has not confirmed. */
   isLocalResult: boolean;
+  isSortedByDueDate: boolean;
   today: string;
   onPress: (appraisalId: string) => void;
 }
@@ -70,9 +71,11 @@ function StageProgress({ appraisal }: Pick<AppraisalCardProps, 'appraisal'>): Re
 }
 
 function AppraisalCardContent(props: AppraisalCardProps): ReactNode {
-  const { appraisal, variant, highlights, isLocalResult, today, onPress } = props;
+  const { appraisal, variant, highlights, isLocalResult, isSortedByDueDate, today, onPress } =
+    props;
   const { t } = useTranslation(['list', 'common']);
   const isTracking = variant === 'tracking';
+  const hasVisit = !isTracking && appraisal.visitStartsAt !== null;
   const propertyTypeName = t(
     `common:propertyType.${appraisal.propertyType}`,
     getVocabulary(appraisal.countryCode),
@@ -105,16 +108,18 @@ function AppraisalCardContent(props: AppraisalCardProps): ReactNode {
         <AppText variant="meta" color="secondaryText" style={styles.origin}>
           {`${propertyTypeName} · ${isTracking ? appraisal.appraiserName : appraisal.bankName}`}
         </AppText>
-        <View style={styles.markers}>
-          {isLocalResult && (
-            <Badge tone="warning" icon="phone-portrait-outline" label={t('card.local')} />
-          )}
-          {appraisal.hasUnsentChanges && (
-            <Badge tone="warning" icon="cloud-upload" label={t('card.unsent')} />
-          )}
-          <DueMarker appraisal={appraisal} today={today} />
-          {!isTracking && <VisitMarker appraisal={appraisal} />}
-        </View>
+        {hasVisit && <VisitMarker appraisal={appraisal} />}
+        <DueMarker
+          appraisal={appraisal}
+          today={today}
+          isUrgentOnly={hasVisit && !isSortedByDueDate}
+        />
+        {appraisal.hasUnsentChanges && (
+          <Badge tone="warning" icon="cloud-upload" label={t('card.unsent')} />
+        )}
+        {isLocalResult && (
+          <Badge tone="warning" icon="phone-portrait-outline" label={t('card.local')} />
+        )}
       </View>
     </Card>
   );
@@ -147,12 +152,4 @@ const styles = StyleSheet.create({
     rowGap: 6,
   },
   origin: { flexGrow: 1, flexShrink: 1 },
-  markers: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    rowGap: 6,
-  },
 });

@@ -12,7 +12,7 @@ import { useListFilters } from '@/hooks/useListFilters';
 import { useManualSync } from '@/hooks/useManualSync';
 import { useStatusCounts } from '@/hooks/useStatusCounts';
 import { sumCounts } from '@/lib/database/appraisalList';
-import { buildCriteria, countSheetFilters } from '@/lib/list/filters';
+import { buildCriteria, countSheetFilters, type ListFilters } from '@/lib/list/filters';
 import { addRecentSearch } from '@/lib/list/recentSearches';
 
 import { ActiveFilterChips } from './ActiveFilterChips';
@@ -38,7 +38,8 @@ export function AppraisalList({ variant, onOpen }: AppraisalListProps): ReactNod
   const { isRefreshing, syncNow } = useManualSync();
   const [filters, changeFilters] = useListFilters();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  // Not tied to blur, which would remove a recent search while it is being pressed.
+  const [areRecentSearchesOpen, setAreRecentSearchesOpen] = useState(false);
 
   const today = format(new Date(), 'yyyy-MM-dd');
   const criteria = buildCriteria(filters, today);
@@ -55,6 +56,11 @@ export function AppraisalList({ variant, onOpen }: AppraisalListProps): ReactNod
     [database],
   );
 
+  const endSearchEntry = useCallback(() => {
+    Keyboard.dismiss();
+    setAreRecentSearchesOpen(false);
+  }, []);
+
   // A ref, so that a new query does not give every card a new onPress.
   const queryTextRef = useRef('');
   useEffect(() => {
@@ -63,20 +69,20 @@ export function AppraisalList({ variant, onOpen }: AppraisalListProps): ReactNod
 
   const openAppraisal = useCallback(
     (appraisalId: string) => {
-      Keyboard.dismiss();
+      endSearchEntry();
       rememberSearch(queryTextRef.current);
       onOpen(appraisalId);
     },
-    [rememberSearch, onOpen],
+    [endSearchEntry, rememberSearch, onOpen],
   );
 
-  function selectRecentSearch(queryText: string): void {
-    Keyboard.dismiss();
-    changeFilters({ queryText });
+  function applySelection(changes: Partial<ListFilters>): void {
+    endSearchEntry();
+    changeFilters(changes);
   }
 
   function openSheet(): void {
-    Keyboard.dismiss();
+    endSearchEntry();
     setIsSheetVisible(true);
   }
 
@@ -91,7 +97,7 @@ export function AppraisalList({ variant, onOpen }: AppraisalListProps): ReactNod
           queryText={filters.queryText}
           onQueryChange={(queryText) => changeFilters({ queryText })}
           onSubmit={rememberSearch}
-          onFocusChange={setIsSearchFocused}
+          onFocus={() => setAreRecentSearchesOpen(true)}
         />
         <IconButton
           icon="options"
@@ -107,7 +113,7 @@ export function AppraisalList({ variant, onOpen }: AppraisalListProps): ReactNod
       <StatusChips
         selectedStatus={filters.status}
         counts={counts}
-        onSelect={(status) => changeFilters({ status })}
+        onSelect={(status) => applySelection({ status })}
       />
       <ActiveFilterChips filters={filters} onChange={changeFilters} />
       <CoverageNotice isLocalOnly={list.isLocalOnly} today={today} />
@@ -116,8 +122,8 @@ export function AppraisalList({ variant, onOpen }: AppraisalListProps): ReactNod
         variant={variant}
         today={today}
         header={
-          isSearchFocused && filters.queryText === '' ? (
-            <RecentSearches onSelect={selectRecentSearch} />
+          areRecentSearchesOpen && filters.queryText === '' ? (
+            <RecentSearches onSelect={(queryText) => applySelection({ queryText })} />
           ) : null
         }
         emptyState={

@@ -42,14 +42,18 @@ export function CardList(props: CardListProps): ReactNode {
   const [isAtTop, setIsAtTop] = useState(true);
   useScrollToTop(listRef);
 
-  const { queryText } = list.shownCriteria;
+  const { queryText, sort } = list.shownCriteria;
   const queryTerms = useMemo(() => splitQueryTerms(queryText), [queryText]);
   const isLocalResult = list.isLocalOnly && queryText !== '';
 
-  const hasHeader = header !== null;
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
-  }, [list.criteriaKey, hasHeader]);
+  }, [list.criteriaKey]);
+
+  const hasHeader = header !== null;
+  useEffect(() => {
+    if (hasHeader) listRef.current?.scrollToTop({ animated: false });
+  }, [hasHeader]);
 
   const renderItem = useCallback<ListRenderItem<LocalSummary>>(
     ({ item }) => (
@@ -58,11 +62,12 @@ export function CardList(props: CardListProps): ReactNode {
         variant={variant}
         highlights={buildCardHighlights(item, queryTerms)}
         isLocalResult={isLocalResult}
+        isSortedByDueDate={sort === 'due_date'}
         today={today}
         onPress={onOpen}
       />
     ),
-    [variant, queryTerms, isLocalResult, today, onOpen],
+    [variant, queryTerms, isLocalResult, sort, today, onOpen],
   );
 
   return (

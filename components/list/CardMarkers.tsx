@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/spacing';
+import type { IconName } from '@/constants/statusAppearance';
 import { useFormatter } from '@/context/LocaleContext';
 import type { AppraisalSummary } from '@domain/appraisal';
 import { countDaysUntilDue } from '@domain/dueDate';
@@ -13,30 +14,31 @@ import { countDaysUntilDue } from '@domain/dueDate';
 /** An appraisal due within this many days gets a warning badge in place of plain text. */
 const DUE_SOON_DAY_COUNT = 2;
 
-function IconCaption({
-  icon,
-  text,
-}: {
-  icon: 'calendar-outline' | 'flag-outline';
+interface IconCaptionProps {
+  icon: IconName;
   text: string;
-}): ReactNode {
+  accessibilityLabel?: string;
+}
+
+interface DueMarkerProps {
+  appraisal: AppraisalSummary;
+  today: string;
+  /** Omits a due date that is neither near nor past. */
+  isUrgentOnly?: boolean;
+}
+
+function IconCaption({ icon, text, accessibilityLabel }: IconCaptionProps): ReactNode {
   return (
     <View style={styles.caption}>
       <Icon name={icon} size={14} />
-      <AppText variant="metaStrong" style={styles.text}>
+      <AppText variant="metaStrong" aria-label={accessibilityLabel} style={styles.text}>
         {text}
       </AppText>
     </View>
   );
 }
 
-export function DueMarker({
-  appraisal,
-  today,
-}: {
-  appraisal: AppraisalSummary;
-  today: string;
-}): ReactNode {
+export function DueMarker({ appraisal, today, isUrgentOnly }: DueMarkerProps): ReactNode {
   const { t } = useTranslation('list');
   const { formatDate } = useFormatter();
   const dayCount = countDaysUntilDue(appraisal, today);
@@ -48,7 +50,7 @@ export function DueMarker({
     [t('card.dueToday'), t('card.dueTomorrow')][dayCount] ??
     t('card.due', { date: formatDate(appraisal.dueDate) });
   if (dayCount <= DUE_SOON_DAY_COUNT) return <Badge tone="warning" icon="alarm" label={label} />;
-  return <IconCaption icon="flag-outline" text={label} />;
+  return !isUrgentOnly && <IconCaption icon="flag-outline" text={label} />;
 }
 
 export function VisitMarker({ appraisal }: { appraisal: AppraisalSummary }): ReactNode {
@@ -58,7 +60,13 @@ export function VisitMarker({ appraisal }: { appraisal: AppraisalSummary }): Rea
   const formatVisit =
     appraisal.status === 'scheduled' ? formatRelativeDateTime : formatRelativeDate;
   const date = formatVisit(appraisal.visitStartsAt);
-  return <IconCaption icon="calendar-outline" text={t('card.visit', { date })} />;
+  return (
+    <IconCaption
+      icon="calendar-outline"
+      text={date}
+      accessibilityLabel={t('card.visit', { date })}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

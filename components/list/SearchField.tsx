@@ -12,7 +12,7 @@ interface SearchFieldProps {
   queryText: string;
   onQueryChange: (queryText: string) => void;
   onSubmit: (queryText: string) => void;
-  onFocusChange: (isFocused: boolean) => void;
+  onFocus: () => void;
 }
 
 const DEBOUNCE_MS = 300;
@@ -22,7 +22,7 @@ export function SearchField({
   queryText,
   onQueryChange,
   onSubmit,
-  onFocusChange,
+  onFocus,
 }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation('list');
@@ -72,8 +72,7 @@ export function SearchField({
         boxStyle={styles.box}
         onChangeText={setTypedText}
         onSubmitEditing={submitText}
-        onFocus={() => onFocusChange(true)}
-        onBlur={() => onFocusChange(false)}
+        onFocus={onFocus}
         accessory={
           typedText !== '' && (
             <IconButton
