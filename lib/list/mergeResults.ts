@@ -1,5 +1,5 @@
 import type { AppraisalSummary } from '@domain/appraisal';
-import { getListPosition, type ListPosition, type ListSort } from '@domain/appraisalList';
+import { sortAppraisals, type ListSort } from '@domain/appraisalList';
 
 import type { LocalSummary } from '../database/appraisals';
 
@@ -7,19 +7,6 @@ export interface ServerResult {
   items: AppraisalSummary[];
   /** True once a sync has finished since the request, which makes the phone's copy the newer one. */
   isOlderThanSync: boolean;
-}
-
-function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
-
-function comparePositions(first: ListPosition, second: ListPosition): number {
-  return (
-    Number(first.dueDate === null) - Number(second.dueDate === null) ||
-    compareText(first.dueDate ?? '', second.dueDate ?? '') ||
-    compareText(second.createdAt, first.createdAt) ||
-    compareText(second.id, first.id)
-  );
 }
 
 /**
@@ -53,7 +40,5 @@ export function mergeResults(
       itemsById.set(addition.id, { ...addition, hasUnsentChanges: false, pendingAction: null });
     }
   }
-  return [...itemsById.values()].sort((first, second) =>
-    comparePositions(getListPosition(first, sort), getListPosition(second, sort)),
-  );
+  return sortAppraisals([...itemsById.values()], sort);
 }

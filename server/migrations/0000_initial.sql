@@ -1,4 +1,5 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
+CREATE EXTENSION IF NOT EXISTS btree_gin;--> statement-breakpoint
 CREATE TYPE "public"."appraisal_status" AS ENUM('assigned', 'scheduled', 'visited', 'in_review', 'returned', 'approved', 'delivered');--> statement-breakpoint
 CREATE TYPE "public"."document_type" AS ENUM('deed', 'tax_record', 'plan', 'id', 'other');--> statement-breakpoint
 CREATE TYPE "public"."location_source" AS ENUM('gps', 'adjusted', 'manual');--> statement-breakpoint
@@ -292,7 +293,8 @@ CREATE INDEX "appraisals_bank_newest" ON "appraisals" USING btree ("bank_id","cr
 CREATE INDEX "appraisals_open" ON "appraisals" USING btree ("status","created_at","id") WHERE "appraisals"."status" <> 'delivered';--> statement-breakpoint
 CREATE INDEX "appraisals_bank_status" ON "appraisals" USING btree ("bank_id","status") WHERE not "appraisals"."deleted";--> statement-breakpoint
 CREATE INDEX "appraisals_bank_status_change" ON "appraisals" USING btree ("bank_id","status_changed_at");--> statement-breakpoint
-CREATE INDEX "appraisals_search" ON "appraisals" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "appraisals_unclaimed_newest" ON "appraisals" USING btree ("created_at","id") WHERE "appraisals"."specialist_id" is null and "appraisals"."status" <> 'delivered';--> statement-breakpoint
+CREATE INDEX "appraisals_search" ON "appraisals" USING gin ("search_text" gin_trgm_ops,"appraiser_id","bank_id","specialist_id");--> statement-breakpoint
 CREATE INDEX "rejected_changes_appraisal" ON "rejected_changes" USING btree ("appraisal_id","entity_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_newest" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_unread" ON "notifications" USING btree ("user_id","created_at","id") WHERE not "notifications"."read";--> statement-breakpoint

@@ -1,23 +1,13 @@
-import { and, eq, isNull, like, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, like, lt, or, sql, type SQL } from 'drizzle-orm';
 
 import { appraisals } from '../database/schema';
 import type { ListCriteria, ListPosition } from '../domain/appraisalList';
 import type { SearchPattern, SearchQuery } from '../domain/search/searchQuery';
-import { buildScopeCondition, type ScopeOwner } from './scope';
 
-// The literal lets PostgreSQL use the partial index appraisals_open.
+// The literal lets PostgreSQL use the partial indexes on open appraisals.
 const IS_OPEN = sql`${appraisals.status} <> 'delivered'`;
 
 export const HAS_OPEN_DUE_DATE = sql`(${IS_OPEN} and ${appraisals.dueDate} is not null)`;
-
-/** Splits the user's scope into parts that each are one range of an index ordered by creation. */
-export function listScopeRanges(user: ScopeOwner): SQL[] {
-  const scope = buildScopeCondition(user);
-  if (user.role !== 'specialist') return [scope];
-  return [eq(appraisals.specialistId, user.id), isNull(appraisals.specialistId)].map(
-    (range) => sql`${range} and ${scope}`,
-  );
-}
 
 export function buildOverdueCondition(today: string): SQL | undefined {
   return and(IS_OPEN, lt(appraisals.dueDate, today));

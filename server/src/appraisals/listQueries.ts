@@ -3,7 +3,7 @@ import { and, desc, not, sql, type SQL } from 'drizzle-orm';
 import { definePreparedQuery, type Database } from '../database/connection';
 import { appraisals } from '../database/schema';
 import type { AppraisalSummary, UserRole } from '../domain/appraisal';
-import type { ListCriteria, ListPosition } from '../domain/appraisalList';
+import { sortAppraisals, type ListCriteria, type ListPosition } from '../domain/appraisalList';
 import { parseSearchQuery } from '../domain/search/searchQuery';
 import type { Actor } from '../domain/user';
 import {
@@ -12,9 +12,8 @@ import {
   buildLaterDueCondition,
   buildOlderCondition,
   buildSearchCondition,
-  listScopeRanges,
 } from './listConditions';
-import { buildScopeCondition, type ScopeOwner } from './scope';
+import { buildScopeCondition, listScopeRanges, type ScopeOwner } from './scope';
 import { selectSummaries } from './summaries';
 
 interface PageRequest {
@@ -25,7 +24,9 @@ interface PageRequest {
 }
 
 /** How many of the newest rows a search reads before it uses the trigram index. */
-const RECENT_ROW_COUNT = 3000;
+const FIRST_SCAN_ROW_COUNT = 3000;
+/** Read in place of the index when the first scan's match rate promises a full page. */
+const SECOND_SCAN_ROW_COUNT = 42_000;
 
 const NEWEST_FIRST = sql`order by created_at desc, id desc`;
 const FIRST_POSITION = { createdAt: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
@@ -62,32 +63,42 @@ const UNFILTERED_QUERIES = {
   bank: defineUnfilteredQuery('bank'),
 };
 
+/** Finds every match and then sorts. A specialist's two ranges are searched concurrently. */
+async function searchAllRows(
+  database: Database,
+  { user, condition, searchCondition, limit }: PageRequest,
+): Promise<AppraisalSummary[]> {
+  const searches = listScopeRanges(user).map((range) =>
+    selectNewestSummaries(
+      database,
+      sql`with matches as materialized (select id, created_at from ${appraisals}
+          where ${and(range, condition, searchCondition)})
+        select id from matches ${NEWEST_FIRST} limit ${limit}`,
+    ),
+  );
+  return sortAppraisals((await Promise.all(searches)).flat(), 'newest').slice(0, limit);
+}
+
 /**
  * A common term fills the page from the newest rows; a rare one is found through the trigram
  * index. As one query, the planner often walks the ordering index to its end for a rare term.
  */
-async function listNewest(
-  database: Database,
-  { user, condition, searchCondition, limit }: PageRequest,
-): Promise<AppraisalSummary[]> {
-  if (!searchCondition) {
-    const rows = buildNewestRows(user, condition, limit);
-    return selectNewestSummaries(database, sql`select id from ${rows}`);
+async function listNewest(database: Database, request: PageRequest): Promise<AppraisalSummary[]> {
+  const { user, condition, searchCondition, limit } = request;
+  const searchNewestRows = (rowCount: number): Promise<AppraisalSummary[]> =>
+    selectNewestSummaries(
+      database,
+      sql`select id from ${buildNewestRows(user, condition, rowCount)}
+        where ${searchCondition ?? sql`true`} ${NEWEST_FIRST} limit ${limit}`,
+    );
+  if (!searchCondition) return searchNewestRows(limit);
+
+  let matches = await searchNewestRows(FIRST_SCAN_ROW_COUNT);
+  const projectedMatchCount = (matches.length * SECOND_SCAN_ROW_COUNT) / FIRST_SCAN_ROW_COUNT;
+  if (matches.length < limit && projectedMatchCount >= 2 * limit) {
+    matches = await searchNewestRows(SECOND_SCAN_ROW_COUNT);
   }
-
-  const recentMatches = await selectNewestSummaries(
-    database,
-    sql`select id from ${buildNewestRows(user, condition, RECENT_ROW_COUNT)}
-      where ${searchCondition} ${NEWEST_FIRST} limit ${limit}`,
-  );
-  if (recentMatches.length === limit) return recentMatches;
-
-  return selectNewestSummaries(
-    database,
-    sql`with matches as materialized (select id, created_at from ${appraisals}
-        where ${and(buildScopeCondition(user), condition, searchCondition)})
-      select id from matches ${NEWEST_FIRST} limit ${limit}`,
-  );
+  return matches.length === limit ? matches : searchAllRows(database, request);
 }
 
 /** Open appraisals are few, so they are sorted without an index on due_date. */

@@ -10,15 +10,22 @@ export interface ScopeOwner {
   bankId: string | Placeholder | null;
 }
 
-/** The appraisals that `user` may read. Every query that serves a user applies it. */
-export function buildScopeCondition(user: ScopeOwner): SQL {
-  const conditions: Record<UserRole, SQL> = {
-    appraiser: sql`${appraisals.appraiserId} = ${user.id}`,
-    specialist: sql`(${appraisals.specialistId} = ${user.id}
-      or (${appraisals.specialistId} is null and ${appraisals.status} <> 'delivered'))`,
-    bank: sql`${appraisals.bankId} = ${user.bankId}`,
+/** The user's scope as disjoint parts, each of which is one range of an index ordered by creation. */
+export function listScopeRanges(user: ScopeOwner): SQL[] {
+  const ranges: Record<UserRole, SQL[]> = {
+    appraiser: [sql`${appraisals.appraiserId} = ${user.id}`],
+    specialist: [
+      sql`${appraisals.specialistId} = ${user.id}`,
+      sql`${appraisals.specialistId} is null and ${appraisals.status} <> 'delivered'`,
+    ],
+    bank: [sql`${appraisals.bankId} = ${user.bankId}`],
   };
-  return sql`(not ${appraisals.deleted} and ${conditions[user.role]})`;
+  return ranges[user.role].map((range) => sql`(not ${appraisals.deleted} and ${range})`);
+}
+
+/** The appraisals that `user` may read. Every query that serves a user applies it or its ranges. */
+export function buildScopeCondition(user: ScopeOwner): SQL {
+  return sql`(${sql.join(listScopeRanges(user), sql` or `)})`;
 }
 
 /**

@@ -27,3 +27,26 @@ export function getListPosition(appraisal: AppraisalSummary, sort: ListSort): Li
   const dueDate = sort === 'due_date' ? getOpenDueDate(appraisal) : null;
   return { dueDate, createdAt: appraisal.createdAt, id: appraisal.id };
 }
+
+function compareText(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
+function comparePositions(first: ListPosition, second: ListPosition): number {
+  return (
+    Number(first.dueDate === null) - Number(second.dueDate === null) ||
+    compareText(first.dueDate ?? '', second.dueDate ?? '') ||
+    compareText(second.createdAt, first.createdAt) ||
+    compareText(second.id, first.id)
+  );
+}
+
+/** Returns a copy of `items` in the order that both databases give them. */
+export function sortAppraisals<Item extends AppraisalSummary>(
+  items: Item[],
+  sort: ListSort,
+): Item[] {
+  return [...items].sort((first, second) =>
+    comparePositions(getListPosition(first, sort), getListPosition(second, sort)),
+  );
+}

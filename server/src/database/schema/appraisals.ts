@@ -97,7 +97,17 @@ export const appraisals = pgTable(
       .on(table.bankId, table.status)
       .where(sql`not ${table.deleted}`),
     index('appraisals_bank_status_change').on(table.bankId, table.statusChangedAt),
-    index('appraisals_search').using('gin', table.searchText.op('gin_trgm_ops')),
+    index('appraisals_unclaimed_newest')
+      .on(table.createdAt, table.id)
+      .where(sql`${table.specialistId} is null and ${table.status} <> 'delivered'`),
+    // The scope columns let a search skip other users' matches without reading their rows.
+    index('appraisals_search').using(
+      'gin',
+      table.searchText.op('gin_trgm_ops'),
+      table.appraiserId,
+      table.bankId,
+      table.specialistId,
+    ),
   ],
 );
 

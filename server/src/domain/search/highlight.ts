@@ -50,11 +50,7 @@ export function listTextHighlights(
   const tokens = splitTokens(text);
   const termsByToken = listTermsByToken(tokens, countryCode);
   const matchedIndexes = new Set(findNumberIndexes(termsByToken, queryTerms.numbers));
-  // A single attached letter is a number's suffix, which findNumberIndexes has placed.
-  const words = [
-    ...queryTerms.words,
-    ...queryTerms.attachedWords.filter((word) => word.length > 1),
-  ];
+  const words = [...queryTerms.words, ...queryTerms.attachedWords];
 
   termsByToken.forEach((terms, index) => {
     if (words.some((word) => terms.some((term) => term.startsWith(word)))) {

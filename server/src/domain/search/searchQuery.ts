@@ -57,8 +57,9 @@ function listIdentifierTokens(tokens: Token[]): Token[] {
   return parts.filter((part) => part.some((token) => token.isNumber)).flat();
 }
 
-function isNumberSuffix(token: Token | undefined): token is Token {
-  return token?.separator === '' && token.text.length === 1 && !token.isNumber;
+/** The "B" of "51B". */
+function isNumberSuffix(token: Token, previousToken: Token | undefined): boolean {
+  return previousToken?.isNumber === true && token.separator === '' && token.text.length === 1;
 }
 
 function isNumberSign(token: Token, index: number, tokens: Token[]): boolean {
@@ -83,9 +84,9 @@ export function splitQueryTerms(queryText: string): QueryTerms {
     if (token.isNumber) {
       // The last token may be half typed, so it has no terminator.
       const terminator = nextToken ? NUMBER_TERMINATOR : '';
-      const suffix = isNumberSuffix(nextToken) ? ` ${nextToken.text}` : '';
+      const suffix = nextToken && isNumberSuffix(nextToken, token) ? ` ${nextToken.text}` : '';
       terms.numbers.push(removeLeadingZeros(token.text) + terminator + suffix);
-    } else if (!isNumberSign(token, index, tokens)) {
+    } else if (!isNumberSuffix(token, tokens[index - 1]) && !isNumberSign(token, index, tokens)) {
       (identifierTokens.includes(token) ? terms.attachedWords : terms.words).push(token.text);
     }
   });
