@@ -25,21 +25,23 @@ export interface AttachTarget {
   replacedDocumentId?: string;
 }
 
+/** The outcome of one use of the picker. */
 interface Selection {
-  attachments: Attachment[];
+  attachments: (Attachment & { duplicateName: string | undefined })[];
+  refusals: FileRefusal[];
   replacedDocumentId?: string;
+  /** True while it waits for the user to confirm the types, or to read a warning or a refusal. */
+  isOpen: boolean;
 }
 
 export interface AttachFiles {
   isBusy: boolean;
-  refusals: FileRefusal[];
-  /** Checked files that wait for the user to confirm their types, or a duplicate. */
-  attachments: Attachment[];
+  selection: Selection;
   pickFiles: (target: AttachTarget) => Promise<void>;
   setDocumentType: (attachmentId: string, docType: DocumentType) => void;
-  removeAttachments: (attachments: Attachment[]) => void;
-  confirmAttachments: () => Promise<void>;
-  dismissRefusals: () => void;
+  removeAttachment: (attachment: Attachment) => void;
+  confirmSelection: () => void;
+  cancelSelection: () => void;
 }
 
 export function useAttachFiles(appraisal: FullAppraisal): AttachFiles {
@@ -50,11 +52,13 @@ export function useAttachFiles(appraisal: FullAppraisal): AttachFiles {
   const reportAction = useReportedAction();
   const { describeError } = useErrorText();
   const [isBusy, setIsBusy] = useState(false);
-  const [refusals, setRefusals] = useState<FileRefusal[]>([]);
-  const [selection, setSelection] = useState<Selection>({ attachments: [] });
+  const [selection, setSelection] = useState<Selection>({
+    attachments: [],
+    refusals: [],
+    isOpen: false,
+  });
 
   async function saveSelection({ attachments, replacedDocumentId }: Selection): Promise<void> {
-    setSelection({ attachments: [] });
     if (
       await reportAction(
         attachDocuments(session, appraisal.id, attachments, { replacedDocumentId }),
@@ -75,34 +79,29 @@ export function useAttachFiles(appraisal: FullAppraisal): AttachFiles {
     const pickedFiles = await services.documentPicker.pickFiles();
     if (pickedFiles.length === 0) return;
     const maxCount = MAX_DOCUMENT_COUNT - documents.length + (replacedDocumentId ? 1 : 0);
-    const { files, refusals: newRefusals } = await stageFiles(
-      services,
-      session.user.id,
-      pickedFiles,
-      maxCount,
-    );
-    setRefusals(newRefusals);
-    if (newRefusals.length > 0) services.haptics.play('warning');
+    const { files, refusals } = await stageFiles(services, session.user.id, pickedFiles, maxCount);
+    if (refusals.length > 0) services.haptics.play('warning');
     const attachments = files.map((file) => ({
       ...file,
       docType: docType ?? guessDocumentType(file.fileName) ?? 'other',
+      duplicateName: findDuplicateName(file, files, documents),
     }));
-    const hasDuplicate = files.some(
-      (file) => findDuplicateName(file, files, documents) !== undefined,
-    );
-    if (docType && files.length === 1 && !hasDuplicate)
-      await saveSelection({ attachments, replacedDocumentId });
-    else setSelection({ attachments, replacedDocumentId });
+    const newSelection = { attachments, refusals, replacedDocumentId, isOpen: true };
+    const hasWarning = refusals.length > 0 || attachments.some((item) => item.duplicateName);
+    if (docType && files.length === 1 && !hasWarning) await saveSelection(newSelection);
+    else setSelection(newSelection);
   }
 
-  function updateAttachments(update: (attachments: Attachment[]) => Attachment[]): void {
-    setSelection((current) => ({ ...current, attachments: update(current.attachments) }));
+  /** The content stays, so that the sheet does not empty while it fades out. */
+  function closeSelection(finish: () => Promise<unknown>): void {
+    if (!selection.isOpen) return;
+    setSelection({ ...selection, isOpen: false });
+    void finish();
   }
 
   return {
     isBusy,
-    refusals,
-    attachments: selection.attachments,
+    selection,
     async pickFiles(target) {
       setIsBusy(true);
       try {
@@ -116,17 +115,22 @@ export function useAttachFiles(appraisal: FullAppraisal): AttachFiles {
       }
       setIsBusy(false);
     },
-    setDocumentType: (attachmentId, docType) =>
-      updateAttachments((items) =>
-        items.map((item) => (item.id === attachmentId ? { ...item, docType } : item)),
-      ),
-    removeAttachments(attachments) {
-      updateAttachments((items) => items.filter((item) => !attachments.includes(item)));
-      void reportAction(discardStagedFiles(session, attachments));
+    setDocumentType(attachmentId, docType) {
+      const attachments = selection.attachments.map((item) =>
+        item.id === attachmentId ? { ...item, docType } : item,
+      );
+      setSelection({ ...selection, attachments });
     },
-    async confirmAttachments() {
-      if (selection.attachments.length > 0) await saveSelection(selection);
+    removeAttachment(attachment) {
+      if (!selection.isOpen) return;
+      setSelection({
+        ...selection,
+        attachments: selection.attachments.filter((item) => item.id !== attachment.id),
+      });
+      void reportAction(discardStagedFiles(session, [attachment]));
     },
-    dismissRefusals: () => setRefusals([]),
+    confirmSelection: () => closeSelection(() => saveSelection(selection)),
+    cancelSelection: () =>
+      closeSelection(() => reportAction(discardStagedFiles(session, selection.attachments))),
   };
 }

@@ -13,46 +13,53 @@ import { DOCUMENT_TYPE_ICONS } from '@/constants/documentAppearance';
 import { SPACING } from '@/constants/spacing';
 import { useFormatter } from '@/context/LocaleContext';
 import type { AttachFiles } from '@/hooks/useAttachFiles';
-import { findDuplicateName } from '@/lib/documents/documentList';
-import type { FullAppraisal } from '@domain/appraisal';
 
 import { DocumentTypeChips } from './DocumentTypeChips';
 import { RefusalBanner } from './RefusalBanner';
 
 interface AttachSheetProps {
-  appraisal: FullAppraisal;
+  countryCode: string;
   attachFiles: AttachFiles;
 }
 
-/** Confirms the type of each picked file, and warns about a file that is already attached. */
-export function AttachSheet({ appraisal, attachFiles }: AttachSheetProps): ReactNode {
+/** Explains each refused file, and confirms the type of each accepted one. */
+export function AttachSheet({ countryCode, attachFiles }: AttachSheetProps): ReactNode {
   const { t } = useTranslation(['documents', 'common']);
   const { formatFileSize } = useFormatter();
-  const { attachments, refusals, setDocumentType, removeAttachments, confirmAttachments } =
+  const { selection, setDocumentType, removeAttachment, confirmSelection, cancelSelection } =
     attachFiles;
-  const count = Math.max(attachments.length, 1);
-  const cancelSelection = (): void => removeAttachments(attachments);
+  const { attachments, refusals } = selection;
+  const count = attachments.length;
 
   return (
     <Sheet
-      isVisible={attachments.length > 0}
-      title={t('attach.title', { count })}
+      isVisible={selection.isOpen}
+      title={
+        count > 0 ? t('attach.title', { count }) : t('refusal.title', { count: refusals.length })
+      }
       onClose={cancelSelection}
       footer={
         <>
+          {count > 0 && (
+            <Button
+              label={t('attach.confirm', { count })}
+              icon="attach"
+              onPress={confirmSelection}
+            />
+          )}
           <Button
-            label={t('attach.confirm', { count })}
-            icon="attach"
-            onPress={() => void confirmAttachments()}
+            label={count > 0 ? t('common:actions.cancel') : t('common:actions.close')}
+            variant="outline"
+            onPress={cancelSelection}
           />
-          <Button label={t('common:actions.cancel')} variant="outline" onPress={cancelSelection} />
         </>
       }
     >
-      <RefusalBanner refusals={refusals} />
+      {refusals.map((refusal, index) => (
+        <RefusalBanner key={index} refusal={refusal} />
+      ))}
       {attachments.map((attachment) => {
-        const { id, fileName, sizeBytes, docType } = attachment;
-        const duplicateName = findDuplicateName(attachment, attachments, appraisal.documents);
+        const { id, fileName, sizeBytes, docType, duplicateName } = attachment;
         return (
           <Card key={id} style={styles.card}>
             <View style={styles.header}>
@@ -65,12 +72,12 @@ export function AttachSheet({ appraisal, attachFiles }: AttachSheetProps): React
                   {formatFileSize(sizeBytes)}
                 </AppText>
               </View>
-              {attachments.length > 1 && (
+              {count > 1 && (
                 <IconButton
                   icon="close"
                   variant="plain"
                   label={t('attach.remove', { fileName })}
-                  onPress={() => removeAttachments([attachment])}
+                  onPress={() => removeAttachment(attachment)}
                 />
               )}
             </View>
@@ -82,7 +89,7 @@ export function AttachSheet({ appraisal, attachFiles }: AttachSheetProps): React
               />
             )}
             <DocumentTypeChips
-              countryCode={appraisal.countryCode}
+              countryCode={countryCode}
               value={docType}
               onChange={(value) => setDocumentType(id, value)}
             />

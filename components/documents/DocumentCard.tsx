@@ -11,7 +11,6 @@ import { SyncBadge } from '@/components/ui/SyncBadge';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/spacing';
 import { useFormatter } from '@/context/LocaleContext';
-import { useSession } from '@/context/SessionContext';
 import { useDocumentTypeName } from '@/hooks/useDocumentTypeName';
 import { useEntitySyncState } from '@/hooks/useEntitySyncState';
 import { useErrorText } from '@/hooks/useErrorText';
@@ -42,7 +41,6 @@ export function DocumentCard({
   const { fileName } = document;
   const typeName = useDocumentTypeName(appraisal.countryCode)(document.docType);
   const { syncState, progress, errorCode, retry } = useEntitySyncState(workspace, document.id);
-  const isAppraiser = useSession().user.role === 'appraiser';
   const hasReviewBadge = document.reviewedAt !== null || appraisal.status === 'in_review';
 
   return (
@@ -68,7 +66,7 @@ export function DocumentCard({
             </View>
             <View style={styles.badges}>
               {hasReviewBadge && <ReviewBadge document={document} />}
-              {(isAppraiser || !hasReviewBadge || syncState !== 'synced') && (
+              {(!hasReviewBadge || syncState !== 'synced') && (
                 <SyncBadge syncState={syncState} progress={progress} />
               )}
             </View>

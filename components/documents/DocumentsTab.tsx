@@ -27,7 +27,6 @@ import { DocumentCard } from './DocumentCard';
 import { DocumentOptions } from './DocumentOptions';
 import { MissingDocumentRow } from './MissingDocumentRow';
 import { OfflineDownloadRow } from './OfflineDownloadRow';
-import { RefusalBanner } from './RefusalBanner';
 import { ReviewProgressCard } from './ReviewProgressCard';
 
 export function DocumentsTab({ workspace }: { workspace: AppraisalWorkspace }): ReactNode {
@@ -97,9 +96,6 @@ export function DocumentsTab({ workspace }: { workspace: AppraisalWorkspace }): 
           message={isEditable ? t('empty.editable', { limit }) : t('empty.readOnly')}
         />
       )}
-      {attachFiles.attachments.length === 0 && (
-        <RefusalBanner refusals={attachFiles.refusals} onDismiss={attachFiles.dismissRefusals} />
-      )}
       {isEditable && (
         <View style={styles.buttons}>
           <Button
@@ -140,7 +136,7 @@ export function DocumentsTab({ workspace }: { workspace: AppraisalWorkspace }): 
           },
         ]}
       />
-      <AttachSheet appraisal={appraisal} attachFiles={attachFiles} />
+      <AttachSheet countryCode={appraisal.countryCode} attachFiles={attachFiles} />
       {options && (
         <DocumentOptions
           key={options.openCount}
