@@ -3,7 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 
 import { createFormatter, type Formatter } from '@/lib/format/createFormatter';
 import { createI18n } from '@/lib/i18n/createI18n';
-import { findLanguage, findRegion } from '@/lib/i18n/language';
+import { findLanguage, findRegion, LANGUAGE_SETTING_KEY } from '@/lib/i18n/language';
 import type { Language } from '@domain/countries';
 
 import { useServices } from './ServicesContext';
@@ -27,7 +27,7 @@ export function LocaleProvider({
   children,
 }: PropsWithChildren<{ accountLocaleTag: string | null }>): ReactNode {
   const deviceLocaleTag = useServices().localization.getLocaleTag();
-  const [storedLanguage, setLanguage] = useStoredSetting('language');
+  const [storedLanguage, setLanguage] = useStoredSetting(LANGUAGE_SETTING_KEY);
   const language =
     findLanguage(storedLanguage ?? null) ??
     findLanguage(accountLocaleTag) ??

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
+import { useUnreadNotificationCount } from '@/hooks/useUnreadNotificationCount';
 
 import { MenuDrawer } from './MenuDrawer';
 import { OfflineBanner } from './OfflineBanner';
@@ -13,7 +14,7 @@ export function MainHeader({ title }: { title: string }): ReactNode {
   const { t } = useTranslation('navigation');
   const router = useRouter();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const unreadCount: number = 0;
+  const unreadCount = useUnreadNotificationCount();
   return (
     <>
       <Header

@@ -2,6 +2,7 @@ import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
+import { PushBanner } from '@/components/notifications/PushBanner';
 import { useAuth } from '@/context/SessionContext';
 import { useTheme } from '@/context/ThemeContext';
 
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="(account)" />
         </Stack.Protected>
       </AppStack>
+      {role !== undefined && <PushBanner />}
     </>
   );
 }

@@ -74,6 +74,20 @@ export const MIGRATIONS: string[] = [
   -- Camera pages that are not yet a PDF. They are unsent work, so sign-out keeps them.
   create table scan_drafts (appraisal_id text primary key, draft_json text not null);
 
+  create table notifications (
+    id text primary key,
+    created_at text not null,
+    is_read integer not null,
+    notification_json text not null
+  );
+  create index notifications_newest on notifications (created_at, id);
+
+  -- Unsent read marks. A target is a notification's id, or a cursor that covers all older ones.
+  create table read_marks (
+    target text primary key,
+    kind text not null check (kind in ('id', 'cursor'))
+  );
+
   create table settings (key text primary key, value text not null);
   `,
 ];

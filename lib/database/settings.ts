@@ -1,6 +1,13 @@
 import type { Reader, Transaction } from './localDatabase';
 
-type SettingKey = 'deviceId' | 'serverClock' | 'lastSyncedAt' | 'recentSearches';
+type SettingKey =
+  | 'deviceId'
+  | 'serverClock'
+  | 'lastSyncedAt'
+  | 'inboxState'
+  | 'bankFigures'
+  | `returnDraft:${string}`
+  | 'recentSearches';
 
 export async function readSetting(reader: Reader, key: SettingKey): Promise<string | null> {
   const row = await reader.getFirst<{ value: string }>('select value from settings where key = ?', [

@@ -9,6 +9,7 @@ export type Topic =
   | 'files'
   | 'scans'
   | 'notifications'
+  | 'bankFigures'
   | 'recentSearches'
   /** One appraisal's record, queued changes or template. */
   | `appraisal:${string}`;

@@ -1,5 +1,8 @@
 import { type Language, LANGUAGES } from '@domain/countries';
 
+/** Where SettingsStore keeps the language that the user chose on this phone. */
+export const LANGUAGE_SETTING_KEY = 'language';
+
 /** Returns the supported language of a BCP 47 tag, or null. */
 export function findLanguage(localeTag: string | null): Language | null {
   const subtag = localeTag?.split('-')[0]?.toLowerCase();

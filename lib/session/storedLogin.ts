@@ -14,7 +14,7 @@ type LoginServices = Pick<CoreServices, 'http' | 'settingsStore' | 'tokenStore'>
 const PROFILE_KEY = 'userProfile';
 
 /** Tables that hold only what the server also has. */
-const CACHE_TABLES = ['appraisal_summaries', 'appraisal_records', 'visits'];
+const CACHE_TABLES = ['appraisal_summaries', 'appraisal_records', 'visits', 'notifications'];
 
 /** Needs the profile too, because iOS keeps tokens in the keychain across a reinstall. */
 export async function readStoredLogin({

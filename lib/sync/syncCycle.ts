@@ -1,5 +1,7 @@
 import { writeSetting } from '../database/settings';
+import { syncNotifications } from '../notifications/syncNotifications';
 import type { UserContext } from '../session/userContext';
+import { pullBankFigures } from '../tracking/bankFigures';
 import { pullRecords } from './pullRecords';
 import { compareManifest, pullWorkingSet } from './pullWorkingSet';
 import { pushQueue, type PushCallbacks } from './push';
@@ -21,6 +23,8 @@ export async function runSyncCycle(context: UserContext, callbacks: CycleCallbac
   const { updateState } = callbacks;
   let comparison = await compareManifest(context);
   updateState({ isOnline: true });
+  // Before the working set, so that the bank's Home does not wait for a long first download.
+  if (context.user.role === 'bank') await pullBankFigures(context);
 
   const editedIds = await listAppraisalIdsWithPendingChanges(context);
   if (editedIds.length > 0) {
@@ -39,4 +43,6 @@ export async function runSyncCycle(context: UserContext, callbacks: CycleCallbac
     writeSetting(transaction, 'lastSyncedAt', lastSyncedAt),
   );
   updateState({ lastSyncedAt });
+  // Last, so that the appraisal which a notification announces is already on the phone.
+  await syncNotifications(context);
 }

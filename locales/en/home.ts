@@ -1,3 +1,9 @@
 import type es from '../es/home';
 
-export default {} satisfies typeof es;
+export default {
+  greeting: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+} satisfies typeof es;

@@ -1,3 +1,15 @@
 import type es from '../es/notifications';
 
-export default {} satisfies typeof es;
+export default {
+  title: 'Notifications',
+  unread: 'Unread',
+  markRead: 'Mark as read',
+  markAllRead: 'Mark all as read',
+  allRead: 'All marked as read',
+  emptyTitle: 'No notifications',
+  emptyMessage: 'News about your appraisals will appear here.',
+  refresh: 'Check for news',
+  olderFailed: 'Couldn’t load older ones',
+  unavailable: 'This appraisal is no longer available.',
+  dismiss: 'Dismiss',
+} satisfies typeof es;

@@ -1,3 +1,9 @@
 import type es from '../es/home';
 
-export default {} satisfies typeof es;
+export default {
+  greeting: {
+    morning: 'Bom dia, {{name}}',
+    afternoon: 'Boa tarde, {{name}}',
+    evening: 'Boa noite, {{name}}',
+  },
+} satisfies typeof es;

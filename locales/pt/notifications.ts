@@ -1,3 +1,15 @@
 import type es from '../es/notifications';
 
-export default {} satisfies typeof es;
+export default {
+  title: 'Notificações',
+  unread: 'Não lida',
+  markRead: 'Marcar como lida',
+  markAllRead: 'Marcar todas como lidas',
+  allRead: 'Todas marcadas como lidas',
+  emptyTitle: 'Nenhuma notificação',
+  emptyMessage: 'As novidades das suas avaliações aparecem aqui.',
+  refresh: 'Buscar novidades',
+  olderFailed: 'As mais antigas não foram carregadas',
+  unavailable: 'Esta avaliação não está mais disponível.',
+  dismiss: 'Fechar aviso',
+} satisfies typeof es;

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { BankHome } from '@/components/overview/BankHome';
 import { Screen } from '@/components/ui/Screen';
 
 export default function OverviewScreen(): ReactNode {
-  return <Screen />;
+  return (
+    <Screen>
+      <BankHome />
+    </Screen>
+  );
 }

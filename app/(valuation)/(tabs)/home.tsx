@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { SpecialistHome } from '@/components/review/SpecialistHome';
 import { Screen } from '@/components/ui/Screen';
+import { useSession } from '@/context/SessionContext';
 
 export default function HomeScreen(): ReactNode {
-  return <Screen />;
+  const { role } = useSession().user;
+  return <Screen>{role === 'specialist' && <SpecialistHome />}</Screen>;
 }

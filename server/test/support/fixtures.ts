@@ -21,6 +21,7 @@ import {
 import type { Dependencies } from '../../src/dependencies';
 import type { AppraisalStatus, PropertyType, UserRole } from '../../src/domain/appraisal';
 import { buildSearchText } from '../../src/domain/search/searchText';
+import { createNotifications } from '../../src/notifications/createNotifications';
 import { listRejectedChanges } from '../../src/sync/changeQueries';
 import { buildTestTemplate } from './testTemplate';
 import { createWorkflowFixtures } from './workflowFixtures';
@@ -105,15 +106,13 @@ export function createFixtures(dependencies: Dependencies, baseUrl: string) {
     for (let index = 0; index < values.length; index += 1000) {
       const batch = values.slice(index, index + 1000);
       await database.insert(appraisals).values(batch);
-      await database
-        .insert(stageEvents)
-        .values(
-          batch.map((row) => ({
-            appraisalId: row.id,
-            stage: 'assigned' as const,
-            at: row.createdAt,
-          })),
-        );
+      await database.insert(stageEvents).values(
+        batch.map((row) => ({
+          appraisalId: row.id,
+          stage: 'assigned' as const,
+          at: row.createdAt,
+        })),
+      );
     }
     return values.map((row) => row.id);
   }
@@ -166,6 +165,12 @@ export function createFixtures(dependencies: Dependencies, baseUrl: string) {
     reassignAppraisal: (appraisalId: string, appraiserId: string) =>
       reassignAppraisal(database, { appraisalId, appraiserId }, getCurrentTime()),
     listRejectedChanges: (appraisalId: string) => listRejectedChanges(database, appraisalId),
+    createNotifications: (userId: string, appraisalId: string, length: number) =>
+      createNotifications(
+        database,
+        Array.from({ length }, () => ({ userId, appraisalId, content: { kind: 'assigned' } })),
+        getCurrentTime(),
+      ),
     listNotifications: async (userId: string) =>
       database
         .select()

@@ -1,0 +1,115 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import { type ReactNode, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { PasswordField } from '@/components/ui/PasswordField';
+import { useServices } from '@/context/ServicesContext';
+import { useSession } from '@/context/SessionContext';
+import { useErrorText } from '@/hooks/useErrorText';
+import { hasErrorCode } from '@/lib/api/apiError';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@domain/limits';
+
+const FIELD_NAMES = ['currentPassword', 'newPassword', 'confirmation'] as const;
+type Passwords = Record<(typeof FIELD_NAMES)[number], string>;
+
+function createPasswordSchema(t: TFunction<'profile'>): z.ZodType<Passwords, Passwords> {
+  const tooLong = t('password.errors.tooLong', { maximum: MAX_PASSWORD_LENGTH });
+  return z
+    .object({
+      currentPassword: z
+        .string()
+        .min(1, t('password.errors.required'))
+        .max(MAX_PASSWORD_LENGTH, tooLong),
+      newPassword: z
+        .string()
+        .min(MIN_PASSWORD_LENGTH, t('password.errors.tooShort', { minimum: MIN_PASSWORD_LENGTH }))
+        .max(MAX_PASSWORD_LENGTH, tooLong),
+      confirmation: z.string(),
+    })
+    .refine((values) => values.newPassword !== values.currentPassword, {
+      path: ['newPassword'],
+      error: t('password.errors.unchanged'),
+    })
+    .refine((values) => values.confirmation === values.newPassword, {
+      path: ['confirmation'],
+      error: t('password.errors.mismatch'),
+    });
+}
+
+export function PasswordForm({ onChanged }: { onChanged: () => void }): ReactNode {
+  const { t } = useTranslation('profile');
+  const { api } = useSession();
+  const { haptics } = useServices();
+  const { describeError } = useErrorText();
+  const [failure, setFailure] = useState<unknown>(null);
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+    resolver: zodResolver(createPasswordSchema(t)),
+    defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
+  });
+
+  const submitPasswords = handleSubmit(async ({ currentPassword, newPassword }) => {
+    setFailure(null);
+    try {
+      await api.changePassword({ currentPassword, newPassword });
+      onChanged();
+    } catch (error) {
+      haptics.play('warning');
+      if (!hasErrorCode(error, 'incorrect_password')) return setFailure(error);
+      setError('currentPassword', { message: describeError(error) }, { shouldFocus: true });
+    }
+  });
+
+  function submitForm(): void {
+    if (!formState.isSubmitting) void submitPasswords();
+  }
+
+  return (
+    <>
+      <AppText color="secondaryText">{t('password.intro')}</AppText>
+      <Card>
+        {FIELD_NAMES.map((name, index) => {
+          const nextName = FIELD_NAMES[index + 1];
+          return (
+            <Controller
+              key={name}
+              control={control}
+              name={name}
+              render={({ field, fieldState }) => (
+                <PasswordField
+                  ref={field.ref}
+                  label={t(`password.${name}`)}
+                  value={field.value}
+                  onChangeText={field.onChange}
+                  error={fieldState.error?.message}
+                  hint={
+                    name === 'newPassword' && t('password.hint', { minimum: MIN_PASSWORD_LENGTH })
+                  }
+                  autoComplete={name === 'currentPassword' ? 'current-password' : 'new-password'}
+                  enterKeyHint={nextName ? 'next' : 'done'}
+                  submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
+                  onSubmitEditing={nextName ? () => setFocus(nextName) : submitForm}
+                />
+              )}
+            />
+          );
+        })}
+      </Card>
+      {failure !== null && (
+        <Banner tone="danger" icon="alert-circle" message={describeError(failure)} />
+      )}
+      <Button
+        label={t('password.save')}
+        icon="checkmark"
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+}

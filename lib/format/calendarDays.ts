@@ -1,0 +1,11 @@
+import { differenceInCalendarDays, formatISO, type DateArg } from 'date-fns';
+
+/** Midnights between two instants in the device's zone; 0 when the device's clock is behind. */
+export function countElapsedDays(start: string, end: DateArg<Date> = new Date()): number {
+  return Math.max(0, differenceInCalendarDays(end, start));
+}
+
+/** The device's date as YYYY-MM-DD. */
+export function getToday(): string {
+  return formatISO(new Date(), { representation: 'date' });
+}
