@@ -1,5 +1,6 @@
 import type { FormTemplate } from '@domain/forms/template';
 import { createContext, useSyncExternalStore } from 'react';
+import type { View } from 'react-native';
 
 import type { FormState, FormStore } from '@/lib/form/formStore';
 
@@ -11,9 +12,14 @@ export interface OpenForm {
   template: FormTemplate;
   countryCode: string;
   isEditable: boolean;
+  /** From the assignment; offered as the owner's details. */
+  client: { name: string; taxId: string | null };
 }
 
 export const FormContext = createContext<OpenForm | null>(null);
+
+/** Scrolls the form until the view is at its top. */
+export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
 
 export function useOpenForm(): OpenForm {
   return useRequiredContext(FormContext, 'FormContext');

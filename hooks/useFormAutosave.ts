@@ -41,6 +41,7 @@ export function useFormAutosave({ appraisal, template, isEditable }: AppraisalWo
     template,
     countryCode: appraisal.countryCode,
     isEditable,
+    client: { name: appraisal.clientName, taxId: appraisal.clientTaxId },
   }));
 
   useEffect(() => void form.store.receiveAppraisal(appraisal), [form, appraisal]);

@@ -8,7 +8,6 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Chip } from '@/components/ui/Chip';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { PickerField } from '@/components/ui/PickerField';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useTemplateText } from '@/hooks/useTemplateText';
 
 import { ChipGroup } from './ChipGroup';
@@ -134,15 +133,18 @@ export function BooleanInput(props: InputProps): ReactNode {
   const { t } = useTranslation('form');
   return (
     <FieldFrame {...frame}>
-      <SegmentedControl
-        accessibilityLabel={frame.label}
-        options={[
-          { value: true, label: t('yes') },
-          { value: false, label: t('no') },
-        ]}
-        value={typeof value === 'boolean' ? value : null}
-        onChange={(choice) => toggleChoice(props, choice)}
-      />
+      <ChipGroup role="radiogroup" aria-label={frame.label}>
+        <Chip
+          label={t('yes')}
+          isSelected={value === true}
+          onPress={() => toggleChoice(props, true)}
+        />
+        <Chip
+          label={t('no')}
+          isSelected={value === false}
+          onPress={() => toggleChoice(props, false)}
+        />
+      </ChipGroup>
     </FieldFrame>
   );
 }

@@ -27,14 +27,16 @@ export function DateInput({ frame, value, onChange, onFinish }: InputProps): Rea
         value={isCalendarDate(value) ? parseISO(value) : null}
         onChange={chooseDate}
       />
-      <Button
-        variant="text"
-        isCompact
-        label={shortcutLabel}
-        accessibilityLabel={`${shortcutLabel}: ${frame.label}`}
-        onPress={() => chooseDate(value === null ? new Date() : null)}
-        style={styles.shortcut}
-      />
+      {(value === null || !frame.isRequired) && (
+        <Button
+          variant="text"
+          isCompact
+          label={shortcutLabel}
+          accessibilityLabel={`${shortcutLabel}: ${frame.label}`}
+          onPress={() => chooseDate(value === null ? new Date() : null)}
+          style={styles.shortcut}
+        />
+      )}
     </View>
   );
 }

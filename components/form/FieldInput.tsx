@@ -61,6 +61,7 @@ export function FieldInput({
       field={field}
       frame={{ ...frame, error }}
       value={value}
+      isEditing={phase === 'editing'}
       onChange={(nextValue) => {
         setPhase('editing');
         onChange(nextValue);

@@ -8,6 +8,7 @@ import { useFormState, useOpenForm } from '@/context/FormContext';
 import { useLocale } from '@/context/LocaleContext';
 import { useTemplateText } from '@/hooks/useTemplateText';
 
+import { ClientSuggestion } from './ClientSuggestion';
 import { FieldInput } from './FieldInput';
 import { JumpTarget } from './JumpTarget';
 import { RowsField } from './RowsField';
@@ -67,6 +68,7 @@ export const FormField = memo(function FormField({ field }: FormFieldProps): Rea
   return (
     <JumpTarget fieldKey={field.key}>
       {hasRows ? <RowsField field={field} /> : <ValueField field={field} />}
+      {isEditable && <ClientSuggestion field={field} />}
       <FieldValuation field={field} />
     </JumpTarget>
   );

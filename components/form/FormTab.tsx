@@ -16,13 +16,12 @@ import { ReportButton } from '@/components/report/ReportButton';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { ValuationCard } from '@/components/valuation/ValuationCard';
 import { SPACING } from '@/constants/spacing';
-import { FormContext, useOpenForm } from '@/context/FormContext';
+import { FormContext, ScrollToViewContext, useOpenForm } from '@/context/FormContext';
 import { useFormAutosave } from '@/hooks/useFormAutosave';
 import type { AppraisalWorkspace } from '@/lib/database/appraisals';
 
 import { FormSectionCard } from './FormSectionCard';
 import { FormToolbar } from './FormToolbar';
-import { ScrollToViewContext } from './JumpTarget';
 
 interface FormTabProps {
   workspace: AppraisalWorkspace;

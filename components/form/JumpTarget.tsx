@@ -1,12 +1,10 @@
-import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
 import { useFormState, useOpenForm } from '@/context/FormContext';
-import { useRequiredContext } from '@/context/useRequiredContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
-
-export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
+import { useScrollIntoView } from '@/hooks/useScrollIntoView';
 
 /** The row of one field. It scrolls into view when the form jumps to `fieldKey`. */
 export function JumpTarget({
@@ -15,18 +13,10 @@ export function JumpTarget({
 }: PropsWithChildren<{ fieldKey: string }>): ReactNode {
   const styles = useStyles();
   const { isEditable } = useOpenForm();
-  const scrollToView = useRequiredContext(ScrollToViewContext, 'ScrollToViewContext');
   const request = useFormState(({ jumpRequest }) =>
     jumpRequest?.fieldKey === fieldKey ? jumpRequest : null,
   );
-  const viewRef = useRef<View>(null);
-
-  useEffect(() => {
-    if (!request) return;
-    // The next frame has the layout of the errors that the same jump reveals above this field.
-    const frame = requestAnimationFrame(() => viewRef.current && scrollToView(viewRef.current));
-    return () => cancelAnimationFrame(frame);
-  }, [request, scrollToView]);
+  const viewRef = useScrollIntoView(request);
 
   return (
     <View

@@ -7,7 +7,7 @@ import { capitalizeSentence } from '@domain/words/amountInWords';
 import { formatNumberInWords } from '@domain/words/numberInWords';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
@@ -20,11 +20,9 @@ import { useNumberInput } from '@/hooks/useNumberInput';
 import { AreaUnitButton } from './AreaUnitButton';
 import { ChipGroup } from './ChipGroup';
 import { FieldNote } from './FieldNote';
-import type { InputProps } from './inputProps';
+import { type InputProps, SIGNED_KEYBOARD } from './inputProps';
 
 const MAX_NUMBER_LENGTH = 32;
-// The iOS number pads have no minus key.
-const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** A number, area or money field. It repeats the number in words, which show how it was read. */
 export function NumberInput({ field, frame, value, onChange, onFinish }: InputProps): ReactNode {

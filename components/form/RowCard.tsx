@@ -13,6 +13,7 @@ import { RADII, SPACING } from '@/constants/spacing';
 import { useOpenForm } from '@/context/FormContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { type RowType, useRowValuation } from '@/hooks/useRowValuation';
+import { useScrollIntoView } from '@/hooks/useScrollIntoView';
 
 import { RowInputs, RowValues } from './RowColumns';
 
@@ -21,6 +22,8 @@ interface RowCardProps {
   row: FormValues;
   rowIndex: number;
   isOpen: boolean;
+  /** A new object scrolls to this card. */
+  scrollRequest: object | null;
   onToggle: () => void;
   onChange: (row: FormValues) => void;
   onDelete: () => void;
@@ -31,6 +34,7 @@ export function RowCard({
   row,
   rowIndex,
   isOpen,
+  scrollRequest,
   onToggle,
   onChange,
   onDelete,
@@ -39,10 +43,11 @@ export function RowCard({
   const { t } = useTranslation(['valuation', 'common']);
   const { isEditable } = useOpenForm();
   const valuation = useRowValuation(rowType, rowIndex);
+  const viewRef = useScrollIntoView(scrollRequest);
   const title = readText(row.name ?? row.address).trim() || t(`${rowType}.untitled`);
 
   return (
-    <View style={styles.card}>
+    <View ref={viewRef} collapsable={false} style={styles.card}>
       <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.header}>
         <View style={styles.number}>
           <AppText variant="caption">{rowIndex + 1}</AppText>

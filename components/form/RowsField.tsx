@@ -23,15 +23,18 @@ export function RowsField({ field }: { field: TemplateField }): ReactNode {
   const { store, isEditable } = useOpenForm();
   const fieldState = useFormState((state) => state.fields[field.key]);
   const areAllErrorsShown = useFormState((state) => state.areAllErrorsShown);
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  // Opening or closing a card moves what is below it, so the form follows the latest one.
+  const [toggledRow, setToggledRow] = useState<{ index: number; isOpen: boolean } | null>(null);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
+  const openIndex = toggledRow?.isOpen ? toggledRow.index : null;
   const rowType = field.type === 'building_blocks' ? 'building_blocks' : 'comparables';
   const rows = readRows(fieldState?.value);
   const violation = areAllErrorsShown && isEditable ? fieldState?.violation : null;
-  const countHint = field.min
-    ? t('rowMinimum', { rowCount: rows.length, minimum: field.min })
-    : undefined;
+  const countHint =
+    field.min && rows.length < field.min
+      ? t('rowMinimum', { rowCount: rows.length, minimum: field.min })
+      : undefined;
   const hint = field.hint ? translateText(field.hint) : countHint;
 
   function storeRows(nextRows: FormValues[]): void {
@@ -40,12 +43,12 @@ export function RowsField({ field }: { field: TemplateField }): ReactNode {
 
   function addRow(): void {
     storeRows([...rows, {}]);
-    setOpenIndex(rows.length);
+    setToggledRow({ index: rows.length, isOpen: true });
   }
 
   function deleteOpenRow(): void {
     storeRows(rows.filter((_row, index) => index !== openIndex));
-    setOpenIndex(null);
+    setToggledRow({ index: Math.max((openIndex ?? 0) - 1, 0), isOpen: false });
     setIsConfirmingDelete(false);
   }
 
@@ -63,7 +66,8 @@ export function RowsField({ field }: { field: TemplateField }): ReactNode {
           row={row}
           rowIndex={rowIndex}
           isOpen={rowIndex === openIndex}
-          onToggle={() => setOpenIndex(rowIndex === openIndex ? null : rowIndex)}
+          scrollRequest={toggledRow?.index === rowIndex ? toggledRow : null}
+          onToggle={() => setToggledRow({ index: rowIndex, isOpen: rowIndex !== openIndex })}
           onChange={(nextRow) =>
             storeRows(rows.map((item, index) => (index === rowIndex ? nextRow : item)))
           }

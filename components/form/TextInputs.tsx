@@ -4,16 +4,24 @@ import { checkIdentifier } from '@domain/identifiers/identifierCheck';
 import { formatIdentifier } from '@domain/identifiers/identifierFormat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardTypeOptions } from 'react-native';
 
 import { TextField } from '@/components/ui/TextField';
 import { useOpenForm } from '@/context/FormContext';
 
 import { FieldNote } from './FieldNote';
-import type { InputProps } from './inputProps';
+import { type InputProps, SIGNED_KEYBOARD } from './inputProps';
 
 /** Share of the maximum length from which the remaining count is shown. */
 const LENGTH_NOTICE_SHARE = 0.9;
 const MAX_IDENTIFIER_LENGTH = 64;
+
+/** Tax ids of the other countries can hold letters. A Colombian NIT needs its hyphen. */
+const TAX_ID_KEYBOARDS: Record<string, KeyboardTypeOptions> = {
+  CO: SIGNED_KEYBOARD,
+  PE: 'number-pad',
+  AR: 'number-pad',
+};
 
 export function PlainTextInput({ field, frame, value, onChange, onFinish }: InputProps): ReactNode {
   const { t } = useTranslation('form');
@@ -38,6 +46,7 @@ export function IdentifierInput({
   field,
   frame,
   value,
+  isEditing,
   onChange,
   onFinish,
 }: InputProps): ReactNode {
@@ -51,7 +60,7 @@ export function IdentifierInput({
     const name = check?.documentName;
     if (check?.status === 'valid')
       return <FieldNote tone="success" text={t('identifier.valid', { name })} />;
-    if (check?.status !== 'doubtful') return frame.hint;
+    if (check?.status !== 'doubtful' || isEditing) return frame.hint;
     return (
       <FieldNote
         tone="warning"
@@ -66,6 +75,7 @@ export function IdentifierInput({
       hint={renderHint()}
       value={text}
       maxLength={MAX_IDENTIFIER_LENGTH}
+      keyboardType={identifierType === 'tax_id' ? TAX_ID_KEYBOARDS[countryCode] : undefined}
       autoCapitalize="characters"
       autoCorrect={false}
       onChangeText={(nextText) =>

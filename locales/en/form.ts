@@ -15,6 +15,7 @@ export default {
   yes: 'Yes',
   no: 'No',
   clear: 'Clear',
+  useClient: 'Same as the client: {{suggestion}}',
   useToday: "Use today's date",
   characterCount: '{{length}} of {{maxLength}} characters',
   whichNumber: 'Which number did you mean?',

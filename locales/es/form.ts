@@ -13,6 +13,7 @@ export default {
   yes: 'Sí',
   no: 'No',
   clear: 'Borrar',
+  useClient: 'Es el cliente: {{suggestion}}',
   useToday: 'Usar la fecha de hoy',
   characterCount: '{{length}} de {{maxLength}} caracteres',
   whichNumber: '¿Qué número quisiste escribir?',

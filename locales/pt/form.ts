@@ -15,6 +15,7 @@ export default {
   yes: 'Sim',
   no: 'Não',
   clear: 'Limpar',
+  useClient: 'É o cliente: {{suggestion}}',
   useToday: 'Usar a data de hoje',
   characterCount: '{{length}} de {{maxLength}} caracteres',
   whichNumber: 'Qual número você quis digitar?',

@@ -111,9 +111,9 @@ export function listCurrencyFields(country: Country | null): FieldDraft[] {
         semanticType: 'valuationCurrency',
         options: [local, secondary].map(createName),
         hint: createPhrase(
-          `Costos, comparables y valor concluido se escriben en esta moneda. Si no eliges, es ${local}.`,
-          `Custos, comparáveis e valor concluído são digitados nesta moeda. Sem escolha, é ${local}.`,
-          `Costs, comparables and the concluded value are typed in this currency. It is ${local} unless you choose.`,
+          `Costos, comparables y valor concluido se escriben en esta moneda. Si no eliges, es ${local}. Al cambiarla, las cifras no se convierten.`,
+          `Custos, comparáveis e valor concluído são digitados nesta moeda. Sem escolha, é ${local}. Ao trocar, os valores não são convertidos.`,
+          `Costs, comparables and the concluded value are typed in this currency. It is ${local} unless you choose. Changing it does not convert the figures.`,
         ),
       },
     ),
