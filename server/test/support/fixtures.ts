@@ -11,6 +11,8 @@ import { loadFullAppraisals } from '../../src/appraisals/records';
 import { startSession } from '../../src/auth/service';
 import { deleteUserSessions, type UserRow } from '../../src/auth/queries';
 import { createUser, deactivateUser } from '../../src/auth/users';
+import { importAssignments } from '../../src/backoffice/assignments/importAssignments';
+import { getAppraisalByCode } from '../../src/backoffice/lookups';
 import {
   appraisals,
   banks,
@@ -23,6 +25,7 @@ import type { AppraisalStatus, PropertyType, UserRole } from '../../src/domain/a
 import { buildSearchText } from '../../src/domain/search/searchText';
 import { createNotifications } from '../../src/notifications/createNotifications';
 import { listRejectedChanges } from '../../src/sync/changeQueries';
+import { publishDefaultTemplates } from '../../src/templates/service';
 import { buildTestTemplate } from './testTemplate';
 import { createWorkflowFixtures } from './workflowFixtures';
 
@@ -125,6 +128,20 @@ export function createFixtures(dependencies: Dependencies, baseUrl: string) {
     return getAppraisal((await createAppraisals(options, [{}]))[0]!);
   }
 
+  /** Assigns through the back office's import, which selects the template. Returns the id. */
+  async function importAssignment(bank: TestBank, appraiser: TestUser, propertyType: PropertyType) {
+    await publishDefaultTemplates(database, bank.countryCode);
+    const code = `IMPORT-${++sequence}`;
+    const parties = {
+      bankCode: bank.code,
+      appraiserEmail: appraiser.email,
+      clientName: 'Marta Núñez',
+    };
+    const assignment = { ...parties, rowNumber: 2, code, propertyType, address: 'Calle 1 # 72-35' };
+    await importAssignments(database, [assignment], { now: getCurrentTime() });
+    return (await getAppraisalByCode(database, { code })).id;
+  }
+
   const workflow = createWorkflowFixtures(dependencies, baseUrl);
 
   /** A bank, one user per role and an appraisal carried to `status` through the real services. */
@@ -156,6 +173,7 @@ export function createFixtures(dependencies: Dependencies, baseUrl: string) {
     createAppraisal,
     createAppraisals,
     createScenario,
+    importAssignment,
     getAppraisal,
     createTokens: (user: TestUser) => startSession(dependencies, user),
     revokeTokens: (userId: string) => deleteUserSessions(database, userId),

@@ -7,8 +7,7 @@ import {
   TEMPLATE_COUNTRY_CODES,
 } from '../../src/templates/defaults/defaultTemplates';
 import { templateDefinitionSchema } from '../../src/templates/schemas';
-import { listCurrentTemplates, publishDefaultTemplates } from '../../src/templates/service';
-import { database, fixtures } from '../support/testServer';
+import { fixtures } from '../support/testServer';
 
 const COMBINATIONS = [...TEMPLATE_COUNTRY_CODES, 'EC'].flatMap((countryCode) =>
   PROPERTY_TYPES.map((propertyType) => ({ countryCode, propertyType })),
@@ -47,10 +46,7 @@ describe.each(COMBINATIONS)(
 
     it('can be completed and submitted', async () => {
       const bank = await fixtures.createBank({ countryCode });
-      await publishDefaultTemplates(database, countryCode);
-      const templates = await listCurrentTemplates(database, bank);
-      const templateId = templates.find((template) => template.propertyType === propertyType)!.id;
-      const { id } = await fixtures.createAppraisal({ appraiser, bank, propertyType, templateId });
+      const id = await fixtures.importAssignment(bank, appraiser, propertyType);
 
       await fixtures.completeFieldWork(appraiser, id);
       const appraisal = await fixtures.applyTransition(appraiser, id, 'submit');
