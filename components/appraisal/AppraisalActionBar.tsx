@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReviewBar } from '@/components/review/ReviewBar';
 import { PendingTransitionBar } from '@/components/submit/PendingTransitionBar';
 import { SubmitBar } from '@/components/submit/SubmitBar';
 import { BottomBar } from '@/components/ui/BottomBar';
@@ -13,9 +14,10 @@ import { isApproved } from '@domain/status';
 export function AppraisalActionBar({ workspace }: { workspace: AppraisalWorkspace }): ReactNode {
   const { t } = useTranslation('appraisal');
   const router = useRouter();
-  const { appraisal, pendingTransition, isEditable } = workspace;
+  const { appraisal, pendingTransition, isEditable, isReviewable } = workspace;
   if (pendingTransition) return <PendingTransitionBar transition={pendingTransition} />;
   if (isEditable) return <SubmitBar workspace={workspace} />;
+  if (isReviewable) return <ReviewBar key={appraisal.reviewRound} workspace={workspace} />;
   if (!isApproved(appraisal.status)) return null;
   return (
     <BottomBar>
