@@ -2,14 +2,6 @@ import type es from '../es/sync';
 
 export default {
   title: 'Sync status',
-  state: {
-    synced: 'Everything is up to date',
-    syncing: 'Syncing…',
-    offline: 'No connection',
-    pending: 'Changes are waiting to send',
-    stopped: 'Some changes need your attention',
-    error: 'Sync did not finish',
-  },
   lastSync: 'Last sync: {{date}}',
   neverSynced: 'Not synced yet',
   counts: {

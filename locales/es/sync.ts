@@ -1,13 +1,5 @@
 export default {
   title: 'Sincronización',
-  state: {
-    synced: 'Todo está al día',
-    syncing: 'Sincronizando…',
-    offline: 'Sin conexión',
-    pending: 'Hay cambios por enviar',
-    stopped: 'Algunos cambios necesitan tu atención',
-    error: 'No se pudo sincronizar',
-  },
   lastSync: 'Última sincronización: {{date}}',
   neverSynced: 'Aún no se sincroniza',
   counts: {

@@ -2,14 +2,6 @@ import type es from '../es/sync';
 
 export default {
   title: 'Sincronização',
-  state: {
-    synced: 'Tudo em dia',
-    syncing: 'Sincronizando…',
-    offline: 'Sem conexão',
-    pending: 'Há alterações a enviar',
-    stopped: 'Algumas alterações precisam da sua atenção',
-    error: 'Não foi possível sincronizar',
-  },
   lastSync: 'Última sincronização: {{date}}',
   neverSynced: 'Ainda não sincronizou',
   counts: {

@@ -4,7 +4,6 @@ import { definePreparedQuery, type Database } from '../database/connection';
 import {
   appraisals,
   documents,
-  mediaFiles,
   overwrittenFields,
   photos,
   stageEvents,
@@ -85,7 +84,7 @@ async function saveEditableChildren(
   }
 }
 
-async function deleteRemovedFiles(
+async function deleteRemovedChildren(
   transaction: Database,
   previous: FullAppraisal,
   next: FullAppraisal,
@@ -100,9 +99,6 @@ async function deleteRemovedFiles(
       .delete(table)
       .where(and(eq(table.appraisalId, next.id), inArray(table.id, removedIds)));
   }
-  await transaction
-    .delete(mediaFiles)
-    .where(and(eq(mediaFiles.appraisalId, next.id), inArray(mediaFiles.entityId, removedIds)));
 }
 
 async function appendHistory(
@@ -143,7 +139,7 @@ export async function saveAppraisal(
     fieldStamps,
   });
   await saveEditableChildren(transaction, previous, next);
-  await deleteRemovedFiles(transaction, previous, next);
+  await deleteRemovedChildren(transaction, previous, next);
   await appendHistory(transaction, previous, next, now);
   return { ...next, ...revision, updatedAt };
 }

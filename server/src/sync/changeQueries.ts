@@ -1,4 +1,4 @@
-import { and, asc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, asc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 
 import { buildScopeCondition, buildWorkSubmissionCondition } from '../appraisals/scope';
 import { definePreparedQuery, type Database } from '../database/connection';
@@ -102,27 +102,26 @@ export async function insertChangeResult(
   await getInsertResultQuery(transaction).execute({ userId, changeId: result.id, result });
 }
 
-export async function findStoredFile(
-  transaction: Database,
-  change: Change,
-): Promise<StoredFile | null> {
+function buildFileCondition(change: Change): SQL | undefined {
+  return and(
+    eq(mediaFiles.appraisalId, change.appraisalId),
+    eq(mediaFiles.entityId, change.entityId),
+    eq(mediaFiles.entity, change.entity === 'photo' ? 'photo' : 'document'),
+  );
+}
+
+export async function findStoredFile(transaction: Database, change: Change): Promise<StoredFile | null> {
   const [file] = await transaction
-    .select({
-      remoteKey: mediaFiles.remoteKey,
-      mimeType: mediaFiles.mimeType,
-      sizeBytes: mediaFiles.totalBytes,
-    })
+    .select({ remoteKey: mediaFiles.remoteKey, mimeType: mediaFiles.mimeType, sizeBytes: mediaFiles.totalBytes })
     .from(mediaFiles)
-    .where(
-      and(
-        eq(mediaFiles.appraisalId, change.appraisalId),
-        eq(mediaFiles.entityId, change.entityId),
-        eq(mediaFiles.entity, change.entity === 'photo' ? 'photo' : 'document'),
-        isNotNull(mediaFiles.completedAt),
-      ),
-    )
+    .where(and(buildFileCondition(change), isNotNull(mediaFiles.completedAt)))
     .for('key share');
   return file ?? null;
+}
+
+/** Runs even when the record never arrived, so that a delayed request cannot create it later. */
+export async function deleteStoredFile(transaction: Database, change: Change): Promise<void> {
+  await transaction.delete(mediaFiles).where(buildFileCondition(change));
 }
 
 export async function insertRejectedChange(

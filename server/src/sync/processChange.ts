@@ -8,6 +8,7 @@ import type { Actor } from '../domain/user';
 import { createNotifications, type NewNotification } from '../notifications/createNotifications';
 import { getTemplate } from '../templates/service';
 import {
+  deleteStoredFile,
   findChangeResult,
   findStoredFile,
   insertChangeResult,
@@ -99,6 +100,7 @@ async function applyChangeInScope(
     { previous, next, fieldStamps: merge.stamps },
     context.now,
   );
+  if (change.op === 'delete') await deleteStoredFile(transaction, change);
   const conflictNotifications = merge.conflicts.map((conflict): NewNotification => ({
     userId: user.id,
     appraisalId: appraisal.id,
