@@ -35,8 +35,9 @@ async function checkFieldEdit(edit: EditOf<'field'>, { simulation, appraisal, re
     );
 
   if (appraisal.formData[fieldKey] === value) {
-    const newerEdit = laterEdits.find((item) => item.device === edit.device && item.isAcknowledged && !isRejected(item));
-    assert(!newerEdit || isReported(newerEdit.value), `"${value}" overwrote the same device's "${newerEdit?.value}"`);
+    const newerEdit = laterEdits.findLast((item) => item.device === edit.device);
+    const isOverwritten = newerEdit?.isAcknowledged && !isRejected(newerEdit) && !isReported(newerEdit.value);
+    assert(!isOverwritten, `"${value}" overwrote the same device's "${newerEdit?.value}"`);
     return;
   }
   const isSuperseded = laterEdits.some((item) => item.replacedValue === value);
