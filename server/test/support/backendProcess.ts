@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import express from 'express';
 
 import checkDatabaseAccess from './globalSetup';
+import { addServerProcesses } from './serverProcesses';
 import { startTestServer } from './startTestServer';
 
 // The app's tests run in another module system, so they start servers and call fixtures through
@@ -11,12 +12,16 @@ import { startTestServer } from './startTestServer';
 
 await checkDatabaseAccess();
 
+// With API_PROCESS_COUNT=2, the app's requests alternate between two separate server processes.
+const processCount = Number(process.env.API_PROCESS_COUNT ?? 0);
+
 const servers = new Map<string, Awaited<ReturnType<typeof startTestServer>>>();
 
 const control = express().use(express.json({ limit: '50mb' }));
 
 control.post('/start', async (request, response) => {
-  const server = await startTestServer(request.body);
+  const testServer = await startTestServer(request.body);
+  const server = processCount > 0 ? await addServerProcesses(testServer, processCount) : testServer;
   servers.set(server.baseUrl, server);
   response.json({ result: server.baseUrl });
 });

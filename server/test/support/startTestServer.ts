@@ -1,8 +1,9 @@
+import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
-import { createTemporaryDatabase } from '../../scripts/localDatabase';
+import { createEmptyDatabase, createTemporaryDatabase } from '../../scripts/localDatabase';
 import { createApp } from '../../src/app';
 import { openDatabase } from '../../src/database/connection';
 import { createDependencies, type Dependencies } from '../../src/dependencies';
@@ -23,9 +24,17 @@ export async function listenOnLoopback(dependencies: Dependencies, corsOrigins: 
   };
 }
 
-/** Starts the real app on a free port and on a database of its own. */
-export async function startTestServer({ corsOrigins = [] as string[] } = {}) {
-  const temporaryDatabase = await createTemporaryDatabase();
+/** Uses the commands of docs/deployment.md. `backup` is a base64 dump. */
+async function createRestoredDatabase(backup: string) {
+  const database = await createEmptyDatabase();
+  const input = Buffer.from(backup, 'base64');
+  execFileSync('pg_restore', ['--no-owner', '--exit-on-error', '--dbname', database.url], { input });
+  return database;
+}
+
+/** Starts the real app on a free port and on a database of its own, new or restored from `backup`. */
+export async function startTestServer({ corsOrigins = [] as string[], backup = '' } = {}) {
+  const temporaryDatabase = await (backup ? createRestoredDatabase(backup) : createTemporaryDatabase());
   const clock = { offsetMs: 0 };
   const dependencies = createDependencies({
     database: openDatabase(temporaryDatabase.url),
@@ -41,6 +50,7 @@ export async function startTestServer({ corsOrigins = [] as string[] } = {}) {
     databaseUrl: temporaryDatabase.url,
     fixtures: {
       ...createFixtures(dependencies, baseUrl),
+      createBackup: async () => execFileSync('pg_dump', ['--format=custom', temporaryDatabase.url]).toString('base64'),
       setClockOffset: async (offsetMs: number) => void (clock.offsetMs = offsetMs),
     },
     async stop() {
