@@ -24,15 +24,23 @@ export function QueueGroupCard({ group, onDiscard }: QueueGroupCardProps): React
   const session = useSession();
   const showToast = useShowToast();
   const reportAction = useReportedAction();
-  const rejectedChanges = group.items.filter((item) => item.state === 'rejected').map((item) => item.change);
+  const rejectedChanges = group.items
+    .filter((item) => item.state === 'rejected')
+    .map((item) => item.change);
   const rejectedIds = rejectedChanges.map((change) => change.id);
 
   async function reapplyEdits(changeIds: string[]): Promise<void> {
-    if (await reportAction(reapplyChanges(session, changeIds))) showToast({ message: t('reapplied') });
+    if (await reportAction(reapplyChanges(session, changeIds)))
+      showToast({ message: t('reapplied') });
   }
 
   return (
-    <SectionCard title={group.context.code} icon="home" accessory={String(group.items.length)} layout="rows">
+    <SectionCard
+      title={group.context.code}
+      icon="home"
+      accessory={String(group.items.length)}
+      layout="rows"
+    >
       <AppText variant="cardTitle" style={styles.address}>
         {group.context.address}
       </AppText>
@@ -48,9 +56,18 @@ export function QueueGroupCard({ group, onDiscard }: QueueGroupCardProps): React
       {rejectedIds.length > 1 && (
         <View style={styles.actions}>
           {group.acceptsEdits && rejectedChanges.some(isReapplicable) && (
-            <Button label={t('reapplyAll')} isCompact onPress={() => void reapplyEdits(rejectedIds)} />
+            <Button
+              label={t('reapplyAll')}
+              isCompact
+              onPress={() => void reapplyEdits(rejectedIds)}
+            />
           )}
-          <Button label={t('discardAll')} variant="outline" isCompact onPress={() => onDiscard(rejectedIds)} />
+          <Button
+            label={t('discardAll')}
+            variant="outline"
+            isCompact
+            onPress={() => onDiscard(rejectedIds)}
+          />
         </View>
       )}
     </SectionCard>

@@ -43,14 +43,25 @@ export function QueueItem({ group, item, onReapply, onDiscard }: QueueItemProps)
   return (
     <View style={styles.item}>
       {change.entity === 'photo' && change.op === 'upsert' ? (
-        <MediaImage appraisalId={change.appraisalId} entityId={change.entityId} remoteKey={null} style={styles.photo} fallback={tile} />
+        <MediaImage
+          appraisalId={change.appraisalId}
+          entityId={change.entityId}
+          remoteKey={null}
+          style={styles.photo}
+          fallback={tile}
+        />
       ) : (
         tile
       )}
       <View style={styles.content}>
         <AppText variant="bodyStrong">{title}</AppText>
         {enteredText !== '' && (
-          <AppText variant="meta" color="secondaryText" selectable numberOfLines={isPending ? 2 : undefined}>
+          <AppText
+            variant="meta"
+            color="secondaryText"
+            selectable
+            numberOfLines={isPending ? 2 : undefined}
+          >
             {enteredText}
           </AppText>
         )}
@@ -61,18 +72,30 @@ export function QueueItem({ group, item, onReapply, onDiscard }: QueueItemProps)
         )}
         {reason && (
           <AppText variant="meta" tone={isPending ? 'warning' : 'danger'}>
-            {isPending ? t('attempt', { attempts, maxAttempts: MAX_ATTEMPT_COUNT, reason }) : reason}
+            {isPending
+              ? t('attempt', { attempts, maxAttempts: MAX_ATTEMPT_COUNT, reason })
+              : reason}
           </AppText>
         )}
         {!isPending && (
           <View style={styles.actions}>
             {state === 'failed' && (
-              <Button label={t('common:actions.retry')} variant="tonal" isCompact onPress={() => void retryChanges([change.id])} />
+              <Button
+                label={t('common:actions.retry')}
+                variant="tonal"
+                isCompact
+                onPress={() => void retryChanges([change.id])}
+              />
             )}
             {state === 'rejected' && group.acceptsEdits && isReapplicable(change) && (
               <Button label={t('reapply')} variant="tonal" isCompact onPress={onReapply} />
             )}
-            <Button label={t('common:actions.discard')} variant="outline" isCompact onPress={onDiscard} />
+            <Button
+              label={t('common:actions.discard')}
+              variant="outline"
+              isCompact
+              onPress={onDiscard}
+            />
           </View>
         )}
       </View>

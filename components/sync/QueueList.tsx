@@ -29,15 +29,25 @@ export function QueueList(): ReactNode {
   const reportAction = useReportedAction();
   const { describeError } = useErrorText();
   const { isRefreshing, syncNow } = useManualSync();
-  const [discard, setDiscard] = useState<{ changeIds: string[]; isVisible: boolean }>({ changeIds: [], isVisible: false });
-  const groups = useLocalQuery({ key: ['queueGroups'], topics: ['queue', 'summaries'], read: listQueueGroups });
+  const [discard, setDiscard] = useState<{ changeIds: string[]; isVisible: boolean }>({
+    changeIds: [],
+    isVisible: false,
+  });
+  const groups = useLocalQuery({
+    key: ['queueGroups'],
+    topics: ['queue', 'summaries'],
+    read: listQueueGroups,
+  });
   const failedIds = (groups.data ?? [])
     .flatMap((group) => group.items)
     .filter((item) => item.state === 'failed')
     .map((item) => item.change.id);
 
   function renderEmptyList(): ReactNode {
-    if (groups.isError) return <ErrorState message={describeError(groups.error)} onRetry={() => void groups.refetch()} />;
+    if (groups.isError)
+      return (
+        <ErrorState message={describeError(groups.error)} onRetry={() => void groups.refetch()} />
+      );
     if (groups.isPending) {
       return (
         <SkeletonGroup>
@@ -48,7 +58,12 @@ export function QueueList(): ReactNode {
     if (session.user.role === 'bank') return null;
     return (
       <SectionCard layout="rows">
-        <ListRow icon="checkmark-done" tone="success" title={t('empty.title')} subtitle={t('empty.message')} />
+        <ListRow
+          icon="checkmark-done"
+          tone="success"
+          title={t('empty.title')}
+          subtitle={t('empty.message')}
+        />
       </SectionCard>
     );
   }
@@ -64,7 +79,10 @@ export function QueueList(): ReactNode {
         keyExtractor={(group) => group.appraisalId}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <QueueGroupCard group={item} onDiscard={(changeIds) => setDiscard({ changeIds, isVisible: true })} />
+            <QueueGroupCard
+              group={item}
+              onDiscard={(changeIds) => setDiscard({ changeIds, isVisible: true })}
+            />
           </View>
         )}
         ListHeaderComponent={

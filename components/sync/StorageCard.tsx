@@ -12,7 +12,11 @@ const STORAGE_KINDS = ['unsent', 'cached', 'records'] as const;
 export function StorageCard(): ReactNode {
   const { t } = useTranslation('sync');
   const { formatFileSize } = useFormatter();
-  const usage = useLocalQuery({ key: ['storageUsage'], topics: ['files', 'queue'], read: readStorageUsage }).data;
+  const usage = useLocalQuery({
+    key: ['storageUsage'],
+    topics: ['files', 'queue'],
+    read: readStorageUsage,
+  }).data;
   if (!usage) return null;
   return (
     <SectionCard

@@ -27,11 +27,17 @@ function TransferProgress(): ReactNode {
   const transfer = upload
     ? {
         progress: upload.sentBytes / upload.totalBytes,
-        label: t('uploading', { sent: formatFileSize(upload.sentBytes), total: formatFileSize(upload.totalBytes) }),
+        label: t('uploading', {
+          sent: formatFileSize(upload.sentBytes),
+          total: formatFileSize(upload.totalBytes),
+        }),
       }
     : download && {
         progress: download.receivedCount / download.totalCount,
-        label: t('downloading', { received: formatNumber(download.receivedCount), total: formatNumber(download.totalCount) }),
+        label: t('downloading', {
+          received: formatNumber(download.receivedCount),
+          total: formatNumber(download.totalCount),
+        }),
       };
   if (!transfer) return null;
   return (
@@ -64,15 +70,26 @@ export function SyncStateCard({ failedIds }: { failedIds: string[] }): ReactNode
             {text}
           </AppText>
           <AppText variant="meta" color="secondaryText">
-            {lastSyncedAt ? t('lastSync', { date: formatRelativeDateTime(lastSyncedAt) }) : t('neverSynced')}
+            {lastSyncedAt
+              ? t('lastSync', { date: formatRelativeDateTime(lastSyncedAt) })
+              : t('neverSynced')}
           </AppText>
         </View>
       </View>
       {user.role !== 'bank' && (
         <View style={styles.counts}>
           {QUEUE_STATES.map((state) => (
-            <View key={state} accessible role="summary" aria-label={`${t(`counts.${state}`)}: ${counts[state]}`} style={styles.count}>
-              <AppText variant="title" tone={state !== 'pending' && counts[state] > 0 ? 'danger' : undefined}>
+            <View
+              key={state}
+              accessible
+              role="summary"
+              aria-label={`${t(`counts.${state}`)}: ${counts[state]}`}
+              style={styles.count}
+            >
+              <AppText
+                variant="title"
+                tone={state !== 'pending' && counts[state] > 0 ? 'danger' : undefined}
+              >
                 {formatNumber(counts[state])}
               </AppText>
               <AppText variant="meta" color="secondaryText">
@@ -83,9 +100,19 @@ export function SyncStateCard({ failedIds }: { failedIds: string[] }): ReactNode
         </View>
       )}
       <TransferProgress />
-      <Button label={t('syncNow')} icon="sync" isLoading={isRefreshing} onPress={() => void syncNow()} />
+      <Button
+        label={t('syncNow')}
+        icon="sync"
+        isLoading={isRefreshing}
+        onPress={() => void syncNow()}
+      />
       {failedIds.length > 0 && (
-        <Button label={t('retryAll')} icon="refresh" variant="outline" onPress={() => void retryChanges(failedIds)} />
+        <Button
+          label={t('retryAll')}
+          icon="refresh"
+          variant="outline"
+          onPress={() => void retryChanges(failedIds)}
+        />
       )}
     </Card>
   );

@@ -15,8 +15,11 @@ interface ChangeDescription {
 }
 
 /** Returns a function that says what a queued change is, in the user's words. */
-export function useChangeDescription({ template, context }: QueueGroup): (change: Change) => ChangeDescription {
-  const { t } = useTranslation(['sync', 'photos']);
+export function useChangeDescription({
+  template,
+  context,
+}: QueueGroup): (change: Change) => ChangeDescription {
+  const { t } = useTranslation('sync');
   const { formatDateTime } = useFormatter();
   const { getFieldLabel, formatValue } = useFieldText(template, { ...context, formData: {} });
 
@@ -29,11 +32,20 @@ export function useChangeDescription({ template, context }: QueueGroup): (change
         return { icon: 'create', title: t('change.form', { count: lines.length }), lines };
       }
       case 'location':
-        return { icon: 'location', title: t('change.location'), lines: [formatValue(LOCATION_FIELD_KEY, { ...change.payload })] };
+        return {
+          icon: 'location',
+          title: t('change.location'),
+          lines: [formatValue(LOCATION_FIELD_KEY, { ...change.payload })],
+        };
       case 'photo':
         return change.op === 'delete'
           ? { icon: 'trash', title: t('change.photoDeleted') }
-          : { icon: 'camera', title: t('change.photo', { category: t(`photos:category.${change.payload.category}`) }) };
+          : {
+              icon: 'camera',
+              title: t('change.photo', {
+                category: change.payload.category,
+              }),
+            };
       case 'photoDetails':
         return { icon: 'image', title: t('change.photoDetails'), lines: [change.payload.caption] };
       case 'photoOrder':
@@ -42,17 +54,36 @@ export function useChangeDescription({ template, context }: QueueGroup): (change
       case 'document':
         return change.op === 'delete'
           ? { icon: 'trash', title: t('change.documentDeleted') }
-          : { icon: 'document-text', title: t('change.document', { fileName: change.payload.fileName }) };
+          : {
+              icon: 'document-text',
+              title: t('change.document', { fileName: change.payload.fileName }),
+            };
       case 'documentDetails':
-        return { icon: 'document-text', title: t('change.documentDetails'), lines: [change.payload.fileName] };
+        return {
+          icon: 'document-text',
+          title: t('change.documentDetails'),
+          lines: [change.payload.fileName],
+        };
       case 'documentReview':
-        return { icon: 'checkmark-done', title: t('change.documentReview'), lines: [change.payload.reviewNote] };
+        return {
+          icon: 'checkmark-done',
+          title: t('change.documentReview'),
+          lines: [change.payload.reviewNote],
+        };
       case 'visit': {
         const { status, startsAt, contactNote } = change.payload;
-        return { icon: 'calendar', title: t(`change.visit.${status}`, { date: formatDateTime(startsAt) }), lines: [contactNote] };
+        return {
+          icon: 'calendar',
+          title: t(`change.visit.${status}`, { date: formatDateTime(startsAt) }),
+          lines: [contactNote],
+        };
       }
       case 'statusTransition':
-        return { icon: 'paper-plane', title: t(`change.${change.payload.action}`), lines: [change.payload.comment] };
+        return {
+          icon: 'paper-plane',
+          title: t(`change.${change.payload.action}`),
+          lines: [change.payload.comment],
+        };
     }
   };
 }

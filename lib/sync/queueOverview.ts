@@ -31,12 +31,17 @@ export async function listQueueGroups(reader: Reader): Promise<QueueGroup[]> {
       context: item.context,
       template: await readTemplate(reader, item.context.templateId),
       items: [item],
-      acceptsEdits: summary !== null && !isLockedForAppraiser(summary.status) && !summary.pendingAction,
+      acceptsEdits:
+        summary !== null && !isLockedForAppraiser(summary.status) && !summary.pendingAction,
     });
   }
-  const needsAttention = (group: QueueGroup): boolean => group.items.some((item) => item.state !== 'pending');
+  const needsAttention = (group: QueueGroup): boolean =>
+    group.items.some((item) => item.state !== 'pending');
   const allGroups = [...groups.values()];
-  return [...allGroups.filter(needsAttention), ...allGroups.filter((group) => !needsAttention(group))];
+  return [
+    ...allGroups.filter(needsAttention),
+    ...allGroups.filter((group) => !needsAttention(group)),
+  ];
 }
 
 export interface StorageUsage {

@@ -9,7 +9,13 @@ import type { TransitionAction } from '@domain/change';
 import { isApproved } from '@domain/status';
 
 import { buildVisitEdit } from '../../server/test/support/edits';
-import { getWorkspace, saveFormValues, savePhoto, savePhotoDeletion, saveTransition } from '../support/fieldWork';
+import {
+  getWorkspace,
+  saveFormValues,
+  savePhoto,
+  savePhotoDeletion,
+  saveTransition,
+} from '../support/fieldWork';
 import { ProcessKilledError, type SimulatedDevice } from './simulatedDevice';
 import { FIELD_KEYS, type Simulation, type UserEdit } from './simulation';
 
@@ -23,9 +29,15 @@ type DistributiveOmit<Union, Key extends string> = Union extends unknown ? Omit<
 type EditDetails = DistributiveOmit<UserEdit, 'device' | 'appraisalId' | 'isAcknowledged'>;
 
 /** Records the edit unless the phone's own rules refuse it. */
-async function recordEdit({ simulation, device, workspace }: Target, details: EditDetails, save: () => Promise<unknown>) {
+async function recordEdit(
+  { simulation, device, workspace }: Target,
+  details: EditDetails,
+  save: () => Promise<unknown>,
+) {
   const edit = { ...details, device, appraisalId: workspace.appraisal.id, isAcknowledged: false };
-  simulation.steps.push(`${device.name} saves on ${workspace.appraisal.code}: ${JSON.stringify(details)}`);
+  simulation.steps.push(
+    `${device.name} saves on ${workspace.appraisal.code}: ${JSON.stringify(details)}`,
+  );
   simulation.edits.push(edit);
   try {
     await save();
@@ -42,8 +54,10 @@ function editField(target: Target) {
   const { id, formData } = workspace.appraisal;
   const fieldKey = simulation.random.pickItem(FIELD_KEYS);
   const value = `${device.name} ${simulation.steps.length}`;
-  return recordEdit(target, { kind: 'field', fieldKey, value, replacedValue: formData[fieldKey] }, () =>
-    saveFormValues(device.session, id, { [fieldKey]: value }),
+  return recordEdit(
+    target,
+    { kind: 'field', fieldKey, value, replacedValue: formData[fieldKey] },
+    () => saveFormValues(device.session, id, { [fieldKey]: value }),
   );
 }
 
@@ -80,7 +94,10 @@ function requestTransition(target: Target, action: TransitionAction) {
 /** Form edits are left out: the invariants follow each typed value by the step that saved it. */
 async function reapplyRejectedEdits({ simulation, device, workspace }: Target) {
   const changeIds = workspace.queuedChanges
-    .filter(({ change, state }) => state === 'rejected' && isReapplicable(change) && change.entity !== 'form')
+    .filter(
+      ({ change, state }) =>
+        state === 'rejected' && isReapplicable(change) && change.entity !== 'form',
+    )
     .map(({ change }) => change.id);
   if (changeIds.length === 0 || !workspace.isEditable) return;
   simulation.steps.push(`${device.name} reapplies ${changeIds.length} rejected edits`);
@@ -126,12 +143,23 @@ export async function syncDevice(simulation: Simulation, device: SimulatedDevice
 
 export async function retryFailedChanges({ session }: SimulatedDevice) {
   const queue = await listQueue(session.database);
-  await resetFailedChanges(session, queue.map(({ change }) => change.id));
+  await resetFailedChanges(
+    session,
+    queue.map(({ change }) => change.id),
+  );
 }
 
 /** Delivers an approved appraisal; moves any other to the second appraiser, or back. */
-export async function runBackOfficeAction({ server: { fixtures }, random, appraisalIds, users, steps }: Simulation) {
-  const { id, code, status, appraiserId } = await fixtures.getAppraisal(random.pickItem(appraisalIds));
+export async function runBackOfficeAction({
+  server: { fixtures },
+  random,
+  appraisalIds,
+  users,
+  steps,
+}: Simulation) {
+  const { id, code, status, appraiserId } = await fixtures.getAppraisal(
+    random.pickItem(appraisalIds),
+  );
   if (status === 'approved') {
     steps.push(`the back office delivers ${code}`);
     await fixtures.deliverAppraisal(id);

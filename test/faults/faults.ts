@@ -11,7 +11,11 @@ const WRITE_FAULT_PROBABILITY = 0.4;
 
 const httpAdapter = nodeAxios.getAdapter('http');
 
-type NetworkFault = (simulation: Simulation, device: SimulatedDevice, ...request: Parameters<Interceptor>) => ReturnType<Interceptor>;
+type NetworkFault = (
+  simulation: Simulation,
+  device: SimulatedDevice,
+  ...request: Parameters<Interceptor>
+) => ReturnType<Interceptor>;
 
 const NETWORK_FAULTS: Record<string, NetworkFault> = {
   async dropRequest(_simulation, _device, request) {
@@ -37,7 +41,8 @@ const NETWORK_FAULTS: Record<string, NetworkFault> = {
     await Promise.allSettled([response]);
     await runUserAction(simulation, device);
     const otherDevice = simulation.random.pickItem(simulation.devices);
-    if (!otherDevice.isSyncing && !otherDevice.needsRestart) await syncDevice(simulation, otherDevice);
+    if (!otherDevice.isSyncing && !otherDevice.needsRestart)
+      await syncDevice(simulation, otherDevice);
     return response;
   },
   async killAppBeforeResponse(_simulation, device, request, forward) {
@@ -53,7 +58,12 @@ export function createFaultyNetwork(simulation: Simulation, device: SimulatedDev
   return async (request) => {
     if (device.isKilled) throw createNetworkError(request);
     const forward = () =>
-      httpAdapter({ ...request, baseURL: simulation.server.getBaseUrl(), proxy: false, signal: undefined });
+      httpAdapter({
+        ...request,
+        baseURL: simulation.server.getBaseUrl(),
+        proxy: false,
+        signal: undefined,
+      });
     const isWrite = ['/sync', '/media', '/auth/refresh'].includes(request.url ?? '');
     const probability = isWrite ? WRITE_FAULT_PROBABILITY : READ_FAULT_PROBABILITY;
     if (!simulation.areFaultsEnabled || !simulation.random.isChosen(probability)) return forward();
@@ -70,20 +80,22 @@ export async function deliverDelayedRequest({ delayedRequests, random, steps }: 
   await Promise.allSettled([forward()]);
 }
 
-const SYSTEM_FAULTS: Record<string, (simulation: Simulation, device: SimulatedDevice) => unknown> = {
-  killApp: (_simulation, device) => device.kill(),
-  killAppInNextSave: async (simulation, device) => {
-    // The first statements of an action read the workspace; the save follows.
-    device.statementsUntilKill = 3 + simulation.random.getInteger(12);
-    await runUserAction(simulation, device);
-  },
-  killAppInNextCycle: ({ random }, device) => (device.statementsUntilKill = random.getInteger(60)),
-  setDeviceClock: ({ random }, device) =>
-    (device.wallClockOffsetMs = random.pickItem([-Date.now(), -YEAR_MS, 0, YEAR_MS])),
-  expireAccessTokens: ({ server }) => (server.clock.offsetMs += ACCESS_TOKEN_EXPIRY_MS),
-  revokeTokens: ({ server }, device) => server.fixtures.revokeTokens(device.user.id),
-  restartServer: ({ server }) => server.restart(),
-};
+const SYSTEM_FAULTS: Record<string, (simulation: Simulation, device: SimulatedDevice) => unknown> =
+  {
+    killApp: (_simulation, device) => device.kill(),
+    killAppInNextSave: async (simulation, device) => {
+      // The first statements of an action read the workspace; the save follows.
+      device.statementsUntilKill = 3 + simulation.random.getInteger(12);
+      await runUserAction(simulation, device);
+    },
+    killAppInNextCycle: ({ random }, device) =>
+      (device.statementsUntilKill = random.getInteger(60)),
+    setDeviceClock: ({ random }, device) =>
+      (device.wallClockOffsetMs = random.pickItem([-Date.now(), -YEAR_MS, 0, YEAR_MS])),
+    expireAccessTokens: ({ server }) => (server.clock.offsetMs += ACCESS_TOKEN_EXPIRY_MS),
+    revokeTokens: ({ server }, device) => server.fixtures.revokeTokens(device.user.id),
+    restartServer: ({ server }) => server.restart(),
+  };
 
 export async function injectSystemFault(simulation: Simulation, device: SimulatedDevice) {
   const [name, fault] = simulation.random.pickItem(Object.entries(SYSTEM_FAULTS));

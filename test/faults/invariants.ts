@@ -20,10 +20,15 @@ interface Outcome {
 
 type EditOf<Kind> = UserEdit & { kind: Kind };
 
-async function checkFieldEdit(edit: EditOf<'field'>, { simulation, appraisal, rejectedChanges }: Outcome) {
+async function checkFieldEdit(
+  edit: EditOf<'field'>,
+  { simulation, appraisal, rejectedChanges }: Outcome,
+) {
   const { fieldKey, value } = edit;
   const isRejected = (item: EditOf<'field'>) =>
-    rejectedChanges.some((change) => change.entity === 'form' && change.payload.fields[fieldKey]?.value === item.value);
+    rejectedChanges.some(
+      (change) => change.entity === 'form' && change.payload.fields[fieldKey]?.value === item.value,
+    );
   const laterEdits = simulation.edits
     .slice(simulation.edits.indexOf(edit) + 1)
     .filter((item) => item.kind === 'field')
@@ -31,41 +36,63 @@ async function checkFieldEdit(edit: EditOf<'field'>, { simulation, appraisal, re
   const notifications = await simulation.server.fixtures.listNotifications(edit.device.user.id);
   const isReported = (reportedValue: string) =>
     notifications.some(
-      ({ content }) => content.kind === 'conflict' && [content.lostValue, content.keptValue].includes(reportedValue),
+      ({ content }) =>
+        content.kind === 'conflict' &&
+        [content.lostValue, content.keptValue].includes(reportedValue),
     );
 
   if (appraisal.formData[fieldKey] === value) {
     const newerEdit = laterEdits.findLast((item) => item.device === edit.device);
-    const isOverwritten = newerEdit?.isAcknowledged && !isRejected(newerEdit) && !isReported(newerEdit.value);
+    const isOverwritten =
+      newerEdit?.isAcknowledged && !isRejected(newerEdit) && !isReported(newerEdit.value);
     assert(!isOverwritten, `"${value}" overwrote the same device's "${newerEdit?.value}"`);
     return;
   }
   const isSuperseded = laterEdits.some((item) => item.replacedValue === value);
-  assert(isSuperseded || isRejected(edit) || isReported(value), `"${value}" was lost without notice`);
+  assert(
+    isSuperseded || isRejected(edit) || isReported(value),
+    `"${value}" was lost without notice`,
+  );
 }
 
-async function checkPhotoEdit(edit: EditOf<'photo'>, { simulation, appraisal, rejectedChanges }: Outcome) {
+async function checkPhotoEdit(
+  edit: EditOf<'photo'>,
+  { simulation, appraisal, rejectedChanges }: Outcome,
+) {
   const { entityId, device } = edit;
   if (appraisal.photos.some((photo) => photo.id === entityId)) return;
-  if (simulation.edits.some((item) => item.kind === 'photoDeletion' && item.entityId === entityId)) return;
-  assert(rejectedChanges.some((change) => change.entityId === entityId), `photo ${entityId} was lost`);
+  if (simulation.edits.some((item) => item.kind === 'photoDeletion' && item.entityId === entityId))
+    return;
+  assert(
+    rejectedChanges.some((change) => change.entityId === entityId),
+    `photo ${entityId} was lost`,
+  );
   const file = await findLocalFile(device.session.database, entityId, 'original');
   const sizeBytes = file && (await device.phone.services.fileStore.getSizeBytes(file.relativePath));
   assert(sizeBytes, `rejected photo ${entityId} has no file on the phone`);
 }
 
-function checkTransition({ comment }: EditOf<'transition'>, { appraisal, rejectedChanges }: Outcome) {
+function checkTransition(
+  { comment }: EditOf<'transition'>,
+  { appraisal, rejectedChanges }: Outcome,
+) {
   const eventCount = appraisal.stageEvents.filter((event) => event.comment === comment).length;
   const rejectionCount = rejectedChanges.filter(
     (change) => change.entity === 'statusTransition' && change.payload.comment === comment,
   ).length;
-  assert.equal(eventCount + rejectionCount, 1, `"${comment}": ${eventCount} events, ${rejectionCount} rejections`);
+  assert.equal(
+    eventCount + rejectionCount,
+    1,
+    `"${comment}": ${eventCount} events, ${rejectionCount} rejections`,
+  );
 }
 
 /** Every saved edit is applied, knowingly superseded, reported as a conflict or shown as rejected. */
 async function checkEdit(simulation: Simulation, edit: UserEdit) {
   const appraisal = await simulation.server.fixtures.getAppraisal(edit.appraisalId);
-  const rejectedChanges = (await listQueue(edit.device.session.database)).map((item) => item.change);
+  const rejectedChanges = (await listQueue(edit.device.session.database)).map(
+    (item) => item.change,
+  );
   const outcome = { simulation, appraisal, rejectedChanges };
   if (edit.kind === 'field') return checkFieldEdit(edit, outcome);
   if (edit.kind === 'transition') return checkTransition(edit, outcome);
@@ -76,17 +103,38 @@ async function checkEdit(simulation: Simulation, edit: UserEdit) {
   assert(isApplied || isRejected, `${edit.kind} ${edit.entityId} was lost`);
 }
 
-async function checkNoDuplicates({ server: { fixtures }, users }: Simulation, appraisal: FullAppraisal) {
+async function checkNoDuplicates(
+  { server: { fixtures }, users }: Simulation,
+  appraisal: FullAppraisal,
+) {
   const stages = appraisal.stageEvents.map((event) => event.stage);
-  assert(stages.every((stage, index) => stage !== stages[index - 1]), `repeated stage in ${stages}`);
+  assert(
+    stages.every((stage, index) => stage !== stages[index - 1]),
+    `repeated stage in ${stages}`,
+  );
   assert.equal(stages.filter((stage) => stage === 'in_review').length, appraisal.reviewRound);
-  assert.equal(new Set(appraisal.photos.map((photo) => photo.remoteKey)).size, appraisal.photos.length);
+  assert.equal(
+    new Set(appraisal.photos.map((photo) => photo.remoteKey)).size,
+    appraisal.photos.length,
+  );
 
   const listContents = async (userId: string) =>
-    (await fixtures.listNotifications(userId)).filter((item) => item.appraisalId === appraisal.id).map((item) => item.content);
-  assert.equal((await listContents(users.bankUser.id)).length, stages.length - 1, 'one bank notification per transition');
-  const conflicts = (await listContents(users.appraiser.id)).filter((content) => content.kind === 'conflict');
-  assert.equal(new Set(conflicts.map((content) => JSON.stringify(content))).size, conflicts.length, 'duplicate conflict');
+    (await fixtures.listNotifications(userId))
+      .filter((item) => item.appraisalId === appraisal.id)
+      .map((item) => item.content);
+  assert.equal(
+    (await listContents(users.bankUser.id)).length,
+    stages.length - 1,
+    'one bank notification per transition',
+  );
+  const conflicts = (await listContents(users.appraiser.id)).filter(
+    (content) => content.kind === 'conflict',
+  );
+  assert.equal(
+    new Set(conflicts.map((content) => JSON.stringify(content))).size,
+    conflicts.length,
+    'duplicate conflict',
+  );
 }
 
 /** Holds at every step, not only at the end. */
@@ -97,20 +145,30 @@ export async function checkSubmittedFiles({ server, appraisalIds, edits }: Simul
   for (const { id, remoteKey } of appraisal.photos) {
     const bytes = await mediaStore.readBytes(database, remoteKey!, 0, MAX_FILE_BYTES);
     const isFromDevice = edits.some((edit) => edit.kind === 'photo' && edit.entityId === id);
-    assert(isFromDevice ? bytes.equals(buildPhotoBytes(id)) : bytes.length > 0, `photo ${id} is not intact`);
+    assert(
+      isFromDevice ? bytes.equals(buildPhotoBytes(id)) : bytes.length > 0,
+      `photo ${id} is not intact`,
+    );
   }
 }
 
 async function checkConvergence({ devices }: Simulation, appraisal: FullAppraisal) {
   for (const { name, user, session } of devices) {
-    const unsentItems = (await listQueue(session.database)).filter((item) => item.state !== 'rejected');
+    const unsentItems = (await listQueue(session.database)).filter(
+      (item) => item.state !== 'rejected',
+    );
     assert.deepEqual(unsentItems, [], `the queue of ${name} did not drain`);
     const isInScope = [appraisal.appraiserId, appraisal.specialistId].includes(user.id);
     const summary = await readSummary(session.database, appraisal.id);
-    const expectedSummary = { ...pickSummary(appraisal), hasUnsentChanges: false, pendingAction: null };
+    const expectedSummary = {
+      ...pickSummary(appraisal),
+      hasUnsentChanges: false,
+      pendingAction: null,
+    };
     assert.deepEqual(summary, isInScope ? expectedSummary : null);
     const record = await readServerRecord(session.database, appraisal.id);
-    if (record || (isInScope && appraisal.status !== 'delivered')) assert.deepEqual(record, appraisal);
+    if (record || (isInScope && appraisal.status !== 'delivered'))
+      assert.deepEqual(record, appraisal);
   }
 }
 

@@ -13,7 +13,9 @@ async function runSeed(server: SimulatedServer, seed: number) {
     return true;
   } catch (error) {
     console.error(`${simulation.steps.join('\n')}\n`, error);
-    console.error(`Seed ${seed} failed. Repeat it with: npm run test:faults -- --seed ${seed} --runs 1`);
+    console.error(
+      `Seed ${seed} failed. Repeat it with: npm run test:faults -- --seed ${seed} --runs 1`,
+    );
     return false;
   } finally {
     for (const device of simulation.devices) {
@@ -29,7 +31,9 @@ async function runSeeds() {
   });
   const [firstSeed, runCount] = [Number(values.seed), Number(values.runs)];
   if (!Number.isInteger(firstSeed) || !Number.isInteger(runCount) || runCount < 1) {
-    throw new Error(`--seed ${values.seed} and --runs ${values.runs} must be integers, and --runs at least 1`);
+    throw new Error(
+      `--seed ${values.seed} and --runs ${values.runs} must be integers, and --runs at least 1`,
+    );
   }
   const server = await startSimulatedServer();
   let failedCount = 0;

@@ -68,7 +68,10 @@ export class SimulatedDevice {
     this.isSessionExpired = false;
     this.session = await openUserSession(services, (await readStoredLogin(services))!, {
       // Only actions start a cycle, so that a seed always gives the same interleaving.
-      clock: { getTimeMs: () => Date.now() + this.wallClockOffsetMs, schedule: () => () => undefined },
+      clock: {
+        getTimeMs: () => Date.now() + this.wallClockOffsetMs,
+        schedule: () => () => undefined,
+      },
       onSessionExpired: () => void (this.isSessionExpired = true),
     });
   }

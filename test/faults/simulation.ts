@@ -24,7 +24,9 @@ export async function createSimulation(server: SimulatedServer, seed: number) {
     fixtures.createUser('specialist'),
     fixtures.createUser('bank', { bankId: bank.id }),
   ]);
-  const template = await fixtures.createTemplate(bank, 'house', { fields: FIELD_KEYS.map((key) => buildField(key)) });
+  const template = await fixtures.createTemplate(bank, 'house', {
+    fields: FIELD_KEYS.map((key) => buildField(key)),
+  });
   const appraisalIds = await fixtures.createAppraisals(
     { appraiser, bank, specialistId: specialist.id, templateId: template.id },
     [{}, {}],
@@ -32,7 +34,10 @@ export async function createSimulation(server: SimulatedServer, seed: number) {
   // The first appraisal can be submitted at once, so that review rounds happen within a short run.
   await fixtures.completeFieldWork(appraiser, appraisalIds[0]!, 7);
 
-  const appraiserDevices = [new SimulatedDevice('phone', appraiser), new SimulatedDevice('tablet', appraiser)];
+  const appraiserDevices = [
+    new SimulatedDevice('phone', appraiser),
+    new SimulatedDevice('tablet', appraiser),
+  ];
   const specialistDevice = new SimulatedDevice('specialist', specialist);
   return {
     server,

@@ -94,7 +94,10 @@ describe('signing out offline with pending work', () => {
 
     const { session } = await openTestSession(await fixtures.createUser('appraiser'), phone);
 
-    expect([await listQueue(session.database), await readSummary(session.database, id)]).toEqual([[], null]);
+    expect([await listQueue(session.database), await readSummary(session.database, id)]).toEqual([
+      [],
+      null,
+    ]);
     expect((await getServerRecord()).photos).toHaveLength(1);
   });
 

@@ -35,7 +35,10 @@ describe('when one of six photos fails before a submit', () => {
   it('holds only that photo and the submit', async () => {
     const { getQueue, getServerRecord, failedPhotoId } = await submitWithFailedPhoto();
 
-    expect(await getServerRecord()).toMatchObject({ status: 'visited', formData: { notes: 'after the photos' } });
+    expect(await getServerRecord()).toMatchObject({
+      status: 'visited',
+      formData: { notes: 'after the photos' },
+    });
     expect(await getQueue()).toMatchObject([
       { state: 'failed', change: { entityId: failedPhotoId } },
       { state: 'pending', change: { entity: 'statusTransition' } },
@@ -129,7 +132,9 @@ describe('when the appraisal is reassigned during offline edits', () => {
     const { session, id, photoId, getQueue } = await editWhileReassigned();
 
     expect(await readSummary(session.database, id)).toBeNull();
-    expect(await getQueue()).toMatchObject(Array(2).fill({ state: 'rejected', lastError: 'appraisal_reassigned' }));
+    expect(await getQueue()).toMatchObject(
+      Array(2).fill({ state: 'rejected', lastError: 'appraisal_reassigned' }),
+    );
     expect(await findLocalFile(session.database, photoId, 'original')).toBeDefined();
   });
 
@@ -143,42 +148,56 @@ describe('when the appraisal is reassigned during offline edits', () => {
   });
 
   it('reapplies the work when the appraisal comes back', async () => {
-    const { session, id, appraiser, photoId, sync, getQueue, getServerRecord } = await editWhileReassigned();
+    const { session, id, appraiser, photoId, sync, getQueue, getServerRecord } =
+      await editWhileReassigned();
     await fixtures.reassignAppraisal(id, appraiser.id);
     await sync();
 
-    await reapplyChanges(session, (await getQueue()).map(({ change }) => change.id));
+    await reapplyChanges(
+      session,
+      (await getQueue()).map(({ change }) => change.id),
+    );
     await sync();
 
-    expect(await getServerRecord()).toMatchObject({ formData: { notes: 'kept' }, photos: [{ id: photoId }] });
+    expect(await getServerRecord()).toMatchObject({
+      formData: { notes: 'kept' },
+      photos: [{ id: photoId }],
+    });
   });
 });
 
-it.each([-Date.now(), YEAR_MS])('lets the later of two edits win when its device clock is off by %d ms', async (offsetMs) => {
-  const { session, id, appraiser, clock, sync, getServerRecord } = await openAppraiserSession();
-  const tablet = await openTestSession(appraiser);
-  clock.wallOffsetMs = offsetMs;
-  await sync();
-  await saveFormValues(tablet.session, id, { notes: 'earlier' });
-  await tablet.sync();
-  clock.wallOffsetMs += 60_000;
+it.each([-Date.now(), YEAR_MS])(
+  'lets the later of two edits win when its device clock is off by %d ms',
+  async (offsetMs) => {
+    const { session, id, appraiser, clock, sync, getServerRecord } = await openAppraiserSession();
+    const tablet = await openTestSession(appraiser);
+    clock.wallOffsetMs = offsetMs;
+    await sync();
+    await saveFormValues(tablet.session, id, { notes: 'earlier' });
+    await tablet.sync();
+    clock.wallOffsetMs += 60_000;
 
-  await saveFormValues(session, id, { notes: 'later' });
-  await sync();
+    await saveFormValues(session, id, { notes: 'later' });
+    await sync();
 
-  expect((await getServerRecord()).formData.notes).toBe('later');
-});
+    expect((await getServerRecord()).formData.notes).toBe('later');
+  },
+);
 
-it.each([200, 401])('changes nothing when a captive portal answers %d with HTML', async (status) => {
-  const { session, id, network, sync, getQueue, onSessionExpired } = await openAppraiserSession();
-  await saveFormValues(session, id, { notes: 'x' });
-  network.interceptor = (request) => respondWith(request, status, '<html>Sign in to Wi-Fi</html>');
+it.each([200, 401])(
+  'changes nothing when a captive portal answers %d with HTML',
+  async (status) => {
+    const { session, id, network, sync, getQueue, onSessionExpired } = await openAppraiserSession();
+    await saveFormValues(session, id, { notes: 'x' });
+    network.interceptor = (request) =>
+      respondWith(request, status, '<html>Sign in to Wi-Fi</html>');
 
-  await sync();
+    await sync();
 
-  expect(await getQueue()).toMatchObject([{ state: 'pending', attempts: 0 }]);
-  expect(onSessionExpired).not.toHaveBeenCalled();
-});
+    expect(await getQueue()).toMatchObject([{ state: 'pending', attempts: 0 }]);
+    expect(onSessionExpired).not.toHaveBeenCalled();
+  },
+);
 
 it('syncs on the 5-minute timer when the OS wrongly reports offline', async () => {
   const { session, id, appraiser, network, sync, advanceTime } = await openAppraiserSession();
@@ -194,7 +213,9 @@ it('syncs on the 5-minute timer when the OS wrongly reports offline', async () =
 });
 
 it('rejects an offline approval that arrives after a return and a resubmit', async () => {
-  const { appraiser, specialist, appraisal } = await fixtures.createScenario({ status: 'in_review' });
+  const { appraiser, specialist, appraisal } = await fixtures.createScenario({
+    status: 'in_review',
+  });
   const { session, sync } = await openTestSession(specialist);
   await saveTransition(session, appraisal.id, 'approve');
   await fixtures.applyTransition(specialist, appraisal.id, 'return');
@@ -202,7 +223,9 @@ it('rejects an offline approval that arrives after a return and a resubmit', asy
 
   await sync();
 
-  expect(await listQueue(session.database)).toMatchObject([{ state: 'rejected', lastError: 'stale_transition' }]);
+  expect(await listQueue(session.database)).toMatchObject([
+    { state: 'rejected', lastError: 'stale_transition' },
+  ]);
 });
 
 it('downloads a month-old appraisal whole when it is reassigned to this user', async () => {

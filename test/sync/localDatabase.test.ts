@@ -36,7 +36,10 @@ it('shows no concurrent reader a write that is rolled back', async () => {
     throw new Error('rolled back');
   });
 
-  const [, read] = await Promise.allSettled([failingTransaction, readSetting(database, 'deviceId')]);
+  const [, read] = await Promise.allSettled([
+    failingTransaction,
+    readSetting(database, 'deviceId'),
+  ]);
 
   expect(read).toEqual({ status: 'fulfilled', value: null });
 });

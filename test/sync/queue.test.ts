@@ -3,7 +3,13 @@ import { getUserDirectory } from '@/lib/files/localFiles';
 import { getErrorCode } from '@/lib/sync/errorCode';
 import { discardChanges, withdrawTransition } from '@/lib/sync/queueActions';
 
-import { getWorkspace, saveFormValues, savePhoto, savePhotoDeletion, saveTransition } from '../support/fieldWork';
+import {
+  getWorkspace,
+  saveFormValues,
+  savePhoto,
+  savePhotoDeletion,
+  saveTransition,
+} from '../support/fieldWork';
 import { fixtures } from '../support/testBackend';
 import { dropResponses, openAppraiserSession } from './support';
 
@@ -15,7 +21,11 @@ describe('autosave', () => {
     await saveFormValues(session, id, { notes: 'Casa', ownerName: 'Marta' });
 
     expect(await getQueue()).toMatchObject([
-      { change: { payload: { fields: { notes: { value: 'Casa' }, ownerName: { value: 'Marta' } } } } },
+      {
+        change: {
+          payload: { fields: { notes: { value: 'Casa' }, ownerName: { value: 'Marta' } } },
+        },
+      },
     ]);
   });
 
@@ -40,7 +50,10 @@ describe('autosave', () => {
 
     await sync();
 
-    expect((await getWorkspace(session, id)).appraisal).toMatchObject({ formData: { notes: 'mine' }, photos: [{}] });
+    expect((await getWorkspace(session, id)).appraisal).toMatchObject({
+      formData: { notes: 'mine' },
+      photos: [{}],
+    });
   });
 
   it.each([
@@ -62,7 +75,9 @@ describe('autosave', () => {
     const queue = await getQueue();
     phone.sqliteConnections.forEach((connection) => connection.pragma('max_page_count = 1'));
 
-    const errorCode = await saveFormValues(session, id, { notes: 'x'.repeat(45_000) }).catch(getErrorCode);
+    const errorCode = await saveFormValues(session, id, { notes: 'x'.repeat(45_000) }).catch(
+      getErrorCode,
+    );
 
     expect(errorCode).toBe('storage_full');
     expect(await getQueue()).toEqual(queue);
@@ -84,7 +99,9 @@ describe('deleting a photo', () => {
     await savePhotoDeletion(session, id, await savePhoto(session, id));
 
     expect(await getQueue()).toEqual([]);
-    expect(await session.services.fileStore.listFiles(getUserDirectory(session.user.id))).toEqual([]);
+    expect(await session.services.fileStore.listFiles(getUserDirectory(session.user.id))).toEqual(
+      [],
+    );
   });
 
   it('reaches the server when the response to its creation was lost', async () => {
@@ -105,7 +122,10 @@ it('removes the photo from the appraisal when its change is discarded', async ()
   const { session, id, getQueue } = await openAppraiserSession();
   await savePhoto(session, id);
 
-  await discardChanges(session, (await getQueue()).map(({ change }) => change.id));
+  await discardChanges(
+    session,
+    (await getQueue()).map(({ change }) => change.id),
+  );
 
   expect((await getWorkspace(session, id)).appraisal.photos).toEqual([]);
 });
@@ -122,7 +142,9 @@ describe('a queued submit', () => {
   it('locks editing', async () => {
     const { session, id } = await queueSubmit();
 
-    await expect(saveFormValues(session, id, { notes: 'x' })).rejects.toMatchObject({ code: 'appraisal_locked' });
+    await expect(saveFormValues(session, id, { notes: 'x' })).rejects.toMatchObject({
+      code: 'appraisal_locked',
+    });
   });
 
   it('cannot be withdrawn once a request has carried it', async () => {
@@ -136,7 +158,9 @@ describe('a queued submit', () => {
   it('unlocks editing when the server rejects it', async () => {
     const { session, id, appraiser, sync, getServerRecord } = await queueSubmit();
     const entityId = (await getServerRecord()).photos[0]!.id;
-    await fixtures.applyEdits(appraiser, id, [{ entity: 'photo', op: 'delete', entityId, payload: null }]);
+    await fixtures.applyEdits(appraiser, id, [
+      { entity: 'photo', op: 'delete', entityId, payload: null },
+    ]);
 
     await sync();
 

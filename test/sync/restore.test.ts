@@ -22,7 +22,14 @@ async function syncWithRestoredServer() {
   registerCleanUp(restored.stop);
   phone.services.http.baseUrl = restored.baseUrl;
   await sync();
-  return { session, id, sync, earlierPhotoId, laterPhotoId, getServerRecord: () => restored.fixtures.getAppraisal(id) };
+  return {
+    session,
+    id,
+    sync,
+    earlierPhotoId,
+    laterPhotoId,
+    getServerRecord: () => restored.fixtures.getAppraisal(id),
+  };
 }
 
 describe('after the server is restored from an older backup', () => {
@@ -30,7 +37,10 @@ describe('after the server is restored from an older backup', () => {
     const { session, earlierPhotoId, getServerRecord } = await syncWithRestoredServer();
     const { remoteKey } = (await getServerRecord()).photos[0]!;
 
-    const { data } = await session.api.send({ url: `/media/${remoteKey}`, responseType: 'arraybuffer' });
+    const { data } = await session.api.send({
+      url: `/media/${remoteKey}`,
+      responseType: 'arraybuffer',
+    });
 
     expect(buildPhotoBytes(earlierPhotoId).equals(data as Buffer)).toBe(true);
   });
@@ -45,9 +55,13 @@ describe('after the server is restored from an older backup', () => {
   });
 
   it('keeps the values and photos that the server lost, for the user to reapply', async () => {
-    const { session, sync, earlierPhotoId, laterPhotoId, getServerRecord } = await syncWithRestoredServer();
+    const { session, sync, earlierPhotoId, laterPhotoId, getServerRecord } =
+      await syncWithRestoredServer();
 
-    await reapplyChanges(session, (await listQueue(session.database)).map(({ change }) => change.id));
+    await reapplyChanges(
+      session,
+      (await listQueue(session.database)).map(({ change }) => change.id),
+    );
     await sync();
 
     expect(await getServerRecord()).toMatchObject({

@@ -55,7 +55,9 @@ describe('backoff', () => {
 
     await session.syncEngine.requestSync('ordinary');
 
-    expect(await getQueue()).toMatchObject([{ state: 'failed', attempts: 5, lastError: 'network_error' }]);
+    expect(await getQueue()).toMatchObject([
+      { state: 'failed', attempts: 5, lastError: 'network_error' },
+    ]);
   });
 
   it('sends a failed change only after Retry', async () => {
@@ -80,15 +82,18 @@ describe('backoff', () => {
     expect((await getQueue()).map((item) => item.attempts)).toEqual([1, 0]);
   });
 
-  it.each([-Date.now(), 365 * 24 * 60 * MINUTE_MS])('fires when the wall clock jumps by %d ms', async (offsetMs) => {
-    const { network, clock, advanceTime, getQueue } = await failFirstAttempt();
-    network.interceptor = null;
-    clock.wallOffsetMs = offsetMs;
+  it.each([-Date.now(), 365 * 24 * 60 * MINUTE_MS])(
+    'fires when the wall clock jumps by %d ms',
+    async (offsetMs) => {
+      const { network, clock, advanceTime, getQueue } = await failFirstAttempt();
+      network.interceptor = null;
+      clock.wallOffsetMs = offsetMs;
 
-    await advanceTime(30 * SECOND_MS);
+      await advanceTime(30 * SECOND_MS);
 
-    expect(await getQueue()).toEqual([]);
-  });
+      expect(await getQueue()).toEqual([]);
+    },
+  );
 });
 
 describe('attempt counts', () => {

@@ -110,9 +110,16 @@ function buildFileCondition(change: Change): SQL | undefined {
   );
 }
 
-export async function findStoredFile(transaction: Database, change: Change): Promise<StoredFile | null> {
+export async function findStoredFile(
+  transaction: Database,
+  change: Change,
+): Promise<StoredFile | null> {
   const [file] = await transaction
-    .select({ remoteKey: mediaFiles.remoteKey, mimeType: mediaFiles.mimeType, sizeBytes: mediaFiles.totalBytes })
+    .select({
+      remoteKey: mediaFiles.remoteKey,
+      mimeType: mediaFiles.mimeType,
+      sizeBytes: mediaFiles.totalBytes,
+    })
     .from(mediaFiles)
     .where(and(buildFileCondition(change), isNotNull(mediaFiles.completedAt)))
     .for('key share');

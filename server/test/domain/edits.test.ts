@@ -27,21 +27,36 @@ const CONTEXT = {
 
 function applyEdits(...edits: Edit[]) {
   return edits.reduce(
-    (appraisal, edit) => applyChange(appraisal, buildChange(appraisal, edit), CONTEXT) as FullAppraisal,
+    (appraisal, edit) =>
+      applyChange(appraisal, buildChange(appraisal, edit), CONTEXT) as FullAppraisal,
     ASSIGNED_APPRAISAL,
   );
 }
 
 describe('photos', () => {
   const addThree = ['a', 'b', 'c'].map((id) => buildPhotoEdit({}, id));
-  const buildDeletion = (entityId: string): Edit => ({ entity: 'photo', op: 'delete', entityId, payload: null });
-  const buildStar = (entityId: string): Edit => ({ entity: 'mainPhoto', op: 'upsert', entityId, payload: {} });
+  const buildDeletion = (entityId: string): Edit => ({
+    entity: 'photo',
+    op: 'delete',
+    entityId,
+    payload: null,
+  });
+  const buildStar = (entityId: string): Edit => ({
+    entity: 'mainPhoto',
+    op: 'upsert',
+    entityId,
+    payload: {},
+  });
   const listIds = (appraisal: FullAppraisal) => appraisal.photos.map((photo) => photo.id);
 
   it.each([
     ['the first photo added', [], 'a'],
     ['the next one when the main photo is deleted', [buildStar('b'), buildDeletion('b')], 'c'],
-    ['the first one when the deleted main photo was last', [buildStar('c'), buildDeletion('c')], 'a'],
+    [
+      'the first one when the deleted main photo was last',
+      [buildStar('c'), buildDeletion('c')],
+      'a',
+    ],
     ['unchanged when a deleted photo is starred', [buildDeletion('c'), buildStar('c')], 'a'],
     ['null when none is left', ['a', 'b', 'c'].map(buildDeletion), null],
   ])('the main photo is %s', (_name, edits, expected) => {
@@ -51,17 +66,31 @@ describe('photos', () => {
   it('puts photos that a reorder does not name after those that it names', () => {
     const payload = { category: 'facade' as const, photoIds: ['c', 'a'] };
 
-    const appraisal = applyEdits(...addThree, { entity: 'photoOrder', op: 'upsert', entityId: 'appraisal', payload });
+    const appraisal = applyEdits(...addThree, {
+      entity: 'photoOrder',
+      op: 'upsert',
+      entityId: 'appraisal',
+      payload,
+    });
 
     expect(listIds(appraisal)).toEqual(['c', 'a', 'b']);
   });
 
   it('renumbers both categories when a photo moves', () => {
-    const move: Edit = { entity: 'photoDetails', op: 'upsert', entityId: 'a', payload: { category: 'kitchen' } };
+    const move: Edit = {
+      entity: 'photoDetails',
+      op: 'upsert',
+      entityId: 'a',
+      payload: { category: 'kitchen' },
+    };
 
     const { photos } = applyEdits(...addThree, move);
 
-    expect(photos.map(({ id, order }) => [id, order])).toEqual([['b', 0], ['c', 1], ['a', 0]]);
+    expect(photos.map(({ id, order }) => [id, order])).toEqual([
+      ['b', 0],
+      ['c', 1],
+      ['a', 0],
+    ]);
   });
 });
 
@@ -69,8 +98,23 @@ describe('visits', () => {
   it.each([
     ['a planned visit', [['a', 'planned']], ['scheduled']],
     ['a visit recorded as done', [['a', 'done']], ['scheduled', 'visited']],
-    ['cancelling the only visit', [['a', 'planned'], ['a', 'cancelled']], ['scheduled', 'assigned']],
-    ['cancelling one of two visits', [['a', 'planned'], ['b', 'planned'], ['a', 'cancelled']], ['scheduled']],
+    [
+      'cancelling the only visit',
+      [
+        ['a', 'planned'],
+        ['a', 'cancelled'],
+      ],
+      ['scheduled', 'assigned'],
+    ],
+    [
+      'cancelling one of two visits',
+      [
+        ['a', 'planned'],
+        ['b', 'planned'],
+        ['a', 'cancelled'],
+      ],
+      ['scheduled'],
+    ],
   ])('%s writes the matching stages', (_name, steps, expectedStages) => {
     const appraisal = applyEdits(...steps.map(([id, status]) => buildVisitEdit({ status }, id)));
 

@@ -42,7 +42,10 @@ describe('X-Forwarded-For', () => {
   ])('%s', async (name, trustedProxyCount, expectedStatus) => {
     const app = createApp(dependencies, { trustedProxyCount });
     const signInFrom = (address: string) =>
-      supertest(app).post('/auth/login').set('X-Forwarded-For', address).send({ email: name, password: 'wrong' });
+      supertest(app)
+        .post('/auth/login')
+        .set('X-Forwarded-For', address)
+        .send({ email: name, password: 'wrong' });
     for (let attempt = 0; attempt < 10; attempt++) await signInFrom('203.0.113.1');
 
     expect((await signInFrom('203.0.113.2')).status).toBe(expectedStatus);
@@ -54,10 +57,17 @@ it('logs no password, token, search text or form content, even when a write fail
   const lines: string[] = [];
   const logger = createLogger('debug', { write: (line) => lines.push(line) });
   const client = supertest.agent(createApp({ ...dependencies, logger }));
-  await database.execute(sql`alter table appraisals add constraint refuse_forms check (form_data = '{}')`);
-  onTestFinished(async () => void (await database.execute(sql`alter table appraisals drop constraint refuse_forms`)));
+  await database.execute(
+    sql`alter table appraisals add constraint refuse_forms check (form_data = '{}')`,
+  );
+  onTestFinished(
+    async () =>
+      void (await database.execute(sql`alter table appraisals drop constraint refuse_forms`)),
+  );
 
-  const { body: login } = await client.post('/auth/login').send({ email: appraiser.email, password: appraiser.password });
+  const { body: login } = await client
+    .post('/auth/login')
+    .send({ email: appraiser.email, password: appraiser.password });
   client.auth(login.accessToken, { type: 'bearer' });
   await client.get('/appraisals?q=confidential');
   const change = buildChange(appraisal, buildFormEdit(appraisal, { notes: 'confidential' }));
@@ -65,7 +75,12 @@ it('logs no password, token, search text or form content, even when a write fail
 
   const log = lines.join('');
   expect(log).toContain('change failed');
-  for (const secret of [appraiser.password, login.accessToken, login.refreshToken, 'confidential']) {
+  for (const secret of [
+    appraiser.password,
+    login.accessToken,
+    login.refreshToken,
+    'confidential',
+  ]) {
     expect(log).not.toContain(secret);
   }
 });

@@ -8,8 +8,26 @@ interface Operation {
   'x-roles'?: string[];
 }
 
-const ODD_TEXTS = ['', '%00', '%', '%ED%A0%80', '%27%22%5C', '-1', '1e99', '0000-00-00', '9999-12-31T23:59:59Z', '__proto__', 'x'.repeat(3000)];
-const ODD_BODIES = ['null', '[]', '"text"', '{"__proto__":{"a":1}}', '{"email":{},"ids":[[]],"changes":[null],"refreshToken":"\\u0000"}'];
+const ODD_TEXTS = [
+  '',
+  '%00',
+  '%',
+  '%ED%A0%80',
+  '%27%22%5C',
+  '-1',
+  '1e99',
+  '0000-00-00',
+  '9999-12-31T23:59:59Z',
+  '__proto__',
+  'x'.repeat(3000),
+];
+const ODD_BODIES = [
+  'null',
+  '[]',
+  '"text"',
+  '{"__proto__":{"a":1}}',
+  '{"email":{},"ids":[[]],"changes":[null],"refreshToken":"\\u0000"}',
+];
 
 const { appraiser, bankUser, appraisal } = await fixtures.createScenario();
 
@@ -22,21 +40,32 @@ function listOddUrls(path: string, operation: Operation) {
   const validPath = path.replace(/{\w+}/, appraisal.id);
   return (operation.parameters ?? []).flatMap((parameter) =>
     ODD_TEXTS.map((text) =>
-      parameter.in === 'path' ? path.replace(`{${parameter.name}}`, text) : `${validPath}?${parameter.name}=${text}`,
+      parameter.in === 'path'
+        ? path.replace(`{${parameter.name}}`, text)
+        : `${validPath}?${parameter.name}=${text}`,
     ),
   );
 }
 
 describe.each(operations)('$method $path', ({ path, method, operation }) => {
   it('answers odd input without a server error', async () => {
-    const client = await createAuthenticatedClient(operation['x-roles']?.includes('appraiser') ? appraiser : bankUser);
+    const client = await createAuthenticatedClient(
+      operation['x-roles']?.includes('appraiser') ? appraiser : bankUser,
+    );
     const requests =
       method === 'post'
-        ? ODD_BODIES.map((body) => ({ input: body, send: () => client.post(path).type('json').send(body) }))
-        : [path, ...listOddUrls(path, operation)].map((url) => ({ input: url, send: () => client.get(url) }));
+        ? ODD_BODIES.map((body) => ({
+            input: body,
+            send: () => client.post(path).type('json').send(body),
+          }))
+        : [path, ...listOddUrls(path, operation)].map((url) => ({
+            input: url,
+            send: () => client.get(url),
+          }));
 
     const failedInputs = [];
-    for (const { input, send } of requests) if ((await send()).status >= 500) failedInputs.push(input);
+    for (const { input, send } of requests)
+      if ((await send()).status >= 500) failedInputs.push(input);
 
     expect(failedInputs).toEqual([]);
   });

@@ -16,7 +16,10 @@ async function startProcess(databaseUrl = server.databaseUrl) {
 }
 
 function runUntilExit(environment: Record<string, string>) {
-  return spawnSync(process.execPath, ['--import', 'tsx', 'src/main.ts'], { env: environment, encoding: 'utf8' });
+  return spawnSync(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+    env: environment,
+    encoding: 'utf8',
+  });
 }
 
 describe('start-up', () => {
@@ -28,7 +31,10 @@ describe('start-up', () => {
   });
 
   it('names DATABASE_URL when the database does not exist', () => {
-    const { stderr } = runUntilExit({ DATABASE_URL: `${server.databaseUrl}_missing`, JWT_SECRET: dependencies.jwtSecret });
+    const { stderr } = runUntilExit({
+      DATABASE_URL: `${server.databaseUrl}_missing`,
+      JWT_SECRET: dependencies.jwtSecret,
+    });
 
     expect(stderr).toMatch(/^Cannot connect to PostgreSQL .*DATABASE_URL[^\n]*\n$/);
   });
@@ -37,7 +43,10 @@ describe('start-up', () => {
     const emptyDatabase = await createEmptyDatabase();
     onTestFinished(emptyDatabase.drop);
 
-    const processes = await Promise.all([startProcess(emptyDatabase.url), startProcess(emptyDatabase.url)]);
+    const processes = await Promise.all([
+      startProcess(emptyDatabase.url),
+      startProcess(emptyDatabase.url),
+    ]);
 
     const responses = await Promise.all(processes.map(({ client }) => client.get('/health')));
     expect(responses.map((response) => response.status)).toEqual([200, 200]);
@@ -83,5 +92,7 @@ it('serves again without a restart when PostgreSQL drops its connections', async
   await database.execute(sql`select pg_terminate_backend(pid, 5000) from pg_stat_activity
     where datname = current_database() and application_name = 'dropped'`);
 
-  await expect.poll(async () => (await client.get('/health')).status, { timeout: 20_000 }).toBe(200);
+  await expect
+    .poll(async () => (await client.get('/health')).status, { timeout: 20_000 })
+    .toBe(200);
 });

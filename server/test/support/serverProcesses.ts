@@ -18,17 +18,26 @@ export function startServerProcess(databaseUrl: string, jwtSecret: string) {
 }
 
 /** Returns `testServer` with a baseUrl whose requests go to `processCount` processes in turn. */
-export async function addServerProcesses(testServer: TestServer, processCount: number): Promise<TestServer> {
+export async function addServerProcesses(
+  testServer: TestServer,
+  processCount: number,
+): Promise<TestServer> {
   const { databaseUrl, dependencies } = testServer;
   const processes = await Promise.all(
-    Array.from({ length: processCount }, () => startServerProcess(databaseUrl, dependencies.jwtSecret)),
+    Array.from({ length: processCount }, () =>
+      startServerProcess(databaseUrl, dependencies.jwtSecret),
+    ),
   );
   let requestCount = 0;
   const proxy = http.createServer({ keepAliveTimeout: 0 }, (request, response) => {
     const url = `${processes[requestCount++ % processCount]!.baseUrl}${request.url}`;
-    const upstream = http.request(url, { method: request.method, headers: request.headers }, (answer) => {
-      answer.pipe(response.writeHead(answer.statusCode!, answer.headers));
-    });
+    const upstream = http.request(
+      url,
+      { method: request.method, headers: request.headers },
+      (answer) => {
+        answer.pipe(response.writeHead(answer.statusCode!, answer.headers));
+      },
+    );
     request.pipe(upstream.on('error', () => response.destroy()));
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');

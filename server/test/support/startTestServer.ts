@@ -28,13 +28,17 @@ export async function listenOnLoopback(dependencies: Dependencies, corsOrigins: 
 async function createRestoredDatabase(backup: string) {
   const database = await createEmptyDatabase();
   const input = Buffer.from(backup, 'base64');
-  execFileSync('pg_restore', ['--no-owner', '--exit-on-error', '--dbname', database.url], { input });
+  execFileSync('pg_restore', ['--no-owner', '--exit-on-error', '--dbname', database.url], {
+    input,
+  });
   return database;
 }
 
 /** Starts the real app on a free port and on a database of its own, new or restored from `backup`. */
 export async function startTestServer({ corsOrigins = [] as string[], backup = '' } = {}) {
-  const temporaryDatabase = await (backup ? createRestoredDatabase(backup) : createTemporaryDatabase());
+  const temporaryDatabase = await (backup
+    ? createRestoredDatabase(backup)
+    : createTemporaryDatabase());
   const clock = { offsetMs: 0 };
   const dependencies = createDependencies({
     database: openDatabase(temporaryDatabase.url),
@@ -50,7 +54,8 @@ export async function startTestServer({ corsOrigins = [] as string[], backup = '
     databaseUrl: temporaryDatabase.url,
     fixtures: {
       ...createFixtures(dependencies, baseUrl),
-      createBackup: async () => execFileSync('pg_dump', ['--format=custom', temporaryDatabase.url]).toString('base64'),
+      createBackup: async () =>
+        execFileSync('pg_dump', ['--format=custom', temporaryDatabase.url]).toString('base64'),
       setClockOffset: async (offsetMs: number) => void (clock.offsetMs = offsetMs),
     },
     async stop() {
