@@ -1,6 +1,6 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 
-import type { AppraisalStatus, PropertyType } from '@domain/appraisal';
+import type { AppraisalStatus, PhotoCategory, PropertyType, VisitStatus } from '@domain/appraisal';
 
 import type { Tone } from './colors';
 
@@ -34,4 +34,19 @@ export const PROPERTY_TYPE_ICONS: Record<PropertyType, IconName> = {
   land: 'map',
   commercial: 'storefront',
   warehouse: 'cube',
+};
+
+export const VISIT_APPEARANCE: Record<VisitStatus, Appearance> = {
+  planned: { tone: 'info', icon: 'calendar' },
+  done: { tone: 'success', icon: 'checkmark-circle' },
+  cancelled: { tone: 'neutral', icon: 'close-circle' },
+};
+
+export const PHOTO_CATEGORY_ICONS: Record<PhotoCategory, IconName> = {
+  facade: 'home',
+  interior: 'bed',
+  kitchen: 'restaurant',
+  bathrooms: 'water',
+  surroundings: 'trail-sign',
+  other: 'apps',
 };

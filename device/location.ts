@@ -33,7 +33,12 @@ export const location: LocationService = {
 
   async getRecentPosition(maxAgeMs) {
     if (!(await Location.getForegroundPermissionsAsync()).granted) return null;
-    const position = await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs });
-    return position && { lat: position.coords.latitude, lng: position.coords.longitude };
+    const position =
+      (await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs })) ??
+      (await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.High,
+        mayShowUserSettingsDialog: false,
+      }));
+    return { lat: position.coords.latitude, lng: position.coords.longitude };
   },
 };

@@ -168,7 +168,7 @@ export interface LocationService {
   requestAccess(): Promise<LocationAccess>;
   /** Returns a function that stops the updates. The first reading may be a cached one. */
   watchPosition(listener: (reading: LocationReading) => void): Promise<() => void>;
-  /** Never prompts. Returns null without permission or without a fix newer than maxAgeMs. */
+  /** A cached fix newer than maxAgeMs, or else a new one. Never prompts: null without permission. */
   getRecentPosition(maxAgeMs: number): Promise<Coordinates | null>;
 }
 

@@ -32,7 +32,7 @@ export function AppraisalMenu({ workspace }: { workspace: AppraisalWorkspace }):
     actions.unshift({
       label: t(plannedVisit ? 'actions.editVisit' : 'actions.scheduleVisit'),
       icon: 'calendar',
-      onPress: () => router.push({ pathname: '/visit', params }),
+      onPress: () => router.push({ pathname: '/visits/edit', params }),
     });
   }
 

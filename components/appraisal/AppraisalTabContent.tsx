@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { DocumentsTab } from '@/components/documents/DocumentsTab';
 import { FormTab } from '@/components/form/FormTab';
 import { HistoryTab } from '@/components/history/HistoryTab';
+import { LocationTab } from '@/components/location/LocationTab';
+import { PhotosTab } from '@/components/photos/PhotosTab';
 import type { AppraisalWorkspace } from '@/lib/database/appraisals';
 
 import type { AppraisalTab } from './appraisalTabs';
@@ -17,9 +19,9 @@ export function AppraisalTabContent({ workspace, tab }: AppraisalTabContentProps
     case 'form':
       return <FormTab workspace={workspace} />;
     case 'photos':
-      return null;
+      return <PhotosTab workspace={workspace} />;
     case 'location':
-      return null;
+      return <LocationTab workspace={workspace} />;
     case 'documents':
       return <DocumentsTab workspace={workspace} />;
     case 'history':

@@ -20,7 +20,10 @@ interface FeatureCardProps {
   label: string;
   /** Shown opposite the label. */
   highlight: string;
-  appraisal: AppraisalSummary;
+  appraisal: Pick<
+    AppraisalSummary,
+    'id' | 'address' | 'propertyType' | 'mainPhotoId' | 'mainPhotoRemoteKey'
+  >;
   /** Lines under the address. */
   details: string[];
   action: FeatureAction;

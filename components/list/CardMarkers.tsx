@@ -9,10 +9,7 @@ import { SPACING } from '@/constants/spacing';
 import type { IconName } from '@/constants/statusAppearance';
 import { useFormatter } from '@/context/LocaleContext';
 import type { AppraisalSummary } from '@domain/appraisal';
-import { countDaysUntilDue } from '@domain/dueDate';
-
-/** An appraisal due within this many days gets a warning badge in place of plain text. */
-const DUE_SOON_DAY_COUNT = 2;
+import { countDaysUntilDue, DUE_SOON_DAY_COUNT } from '@domain/dueDate';
 
 interface IconCaptionProps {
   icon: IconName;

@@ -1,16 +1,17 @@
 import { useRouter } from 'expo-router';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SignOutSheet } from '@/components/account/SignOutSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Overlay } from '@/components/ui/Overlay';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { SHADOWS, SPACING } from '@/constants/spacing';
-import { useAuth, useSession } from '@/context/SessionContext';
+import { useSession } from '@/context/SessionContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 
 const MENU_ITEMS = [
@@ -32,7 +33,7 @@ export function MenuDrawer({ isVisible, onClose }: MenuDrawerProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { user } = useSession();
   const isSignOutChosen = useRef(false);
-  const { signOut } = useAuth();
+  const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   function openRoute(href: string): void {
     onClose();
@@ -45,7 +46,7 @@ export function MenuDrawer({ isVisible, onClose }: MenuDrawerProps): ReactNode {
   }
 
   function showSignOutIfChosen(): void {
-    if (isSignOutChosen.current) void signOut();
+    setIsSignOutVisible(isSignOutChosen.current);
     isSignOutChosen.current = false;
   }
 
@@ -94,6 +95,7 @@ export function MenuDrawer({ isVisible, onClose }: MenuDrawerProps): ReactNode {
           </ScrollView>
         </View>
       </Overlay>
+      <SignOutSheet isVisible={isSignOutVisible} onClose={() => setIsSignOutVisible(false)} />
     </>
   );
 }

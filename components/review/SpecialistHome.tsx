@@ -3,19 +3,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CountTiles } from '@/components/home/CountTiles';
-import { Greeting } from '@/components/home/Greeting';
-import { HomeSkeleton } from '@/components/home/HomeSkeleton';
+import { HomeContent } from '@/components/home/HomeContent';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { STATUS_APPEARANCE, SYNC_APPEARANCE } from '@/constants/statusAppearance';
 import { useSession } from '@/context/SessionContext';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
-import { useManualSync } from '@/hooks/useManualSync';
-import { useSyncState } from '@/hooks/useSyncState';
 import { readReviewOverview, type ReviewOverview } from '@/lib/review/reviewQueue';
 import type { AppraisalStatus } from '@domain/appraisal';
 import { PAGE_SIZE } from '@domain/limits';
@@ -27,32 +22,22 @@ const FIRST_QUEUE_LIMIT = 6;
 
 export function SpecialistHome(): ReactNode {
   const { user } = useSession();
-  const { describeError, describeErrorCode } = useErrorText();
-  const { isRefreshing, syncNow } = useManualSync();
-  const hasSynced = useSyncState((state) => state.lastSyncedAt !== null);
-  const syncErrorCode = useSyncState((state) => (state.isSyncing ? null : state.errorCode));
   const [queueLimit, setQueueLimit] = useState(FIRST_QUEUE_LIMIT);
-  const { data, error, refetch } = useLocalQuery({
+  const query = useLocalQuery({
     key: ['reviewOverview', queueLimit],
     topics: ['summaries', 'queue'],
     keepsPreviousData: true,
     read: (reader) => readReviewOverview(reader, user.id, queueLimit),
   });
 
-  function renderContent(): ReactNode {
-    if (error) return <ErrorState message={describeError(error)} onRetry={() => void refetch()} />;
-    if (data && (hasSynced || data.queueCount > 0)) {
-      return <Overview overview={data} onShowMore={() => setQueueLimit(queueLimit + PAGE_SIZE)} />;
-    }
-    if (!data || !syncErrorCode) return <HomeSkeleton />;
-    return <ErrorState message={describeErrorCode(syncErrorCode)} onRetry={() => void syncNow()} />;
-  }
-
   return (
-    <ScrollContent isRefreshing={isRefreshing} onRefresh={() => void syncNow()}>
-      <Greeting />
-      {renderContent()}
-    </ScrollContent>
+    <HomeContent
+      query={query}
+      isEmpty={(overview) => overview.queueCount === 0}
+      renderData={(overview) => (
+        <Overview overview={overview} onShowMore={() => setQueueLimit(queueLimit + PAGE_SIZE)} />
+      )}
+    />
   );
 }
 

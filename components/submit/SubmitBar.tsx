@@ -3,19 +3,15 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MarkVisitDoneSheet } from '@/components/schedule/MarkVisitDoneSheet';
 import { AppText } from '@/components/ui/AppText';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/spacing';
-import { useFormatter } from '@/context/LocaleContext';
 import { useServices } from '@/context/ServicesContext';
-import { useShowToast } from '@/context/ToastContext';
-import { useSaveEdit } from '@/hooks/useSaveEdit';
 import type { AppraisalWorkspace } from '@/lib/database/appraisals';
-import type { Visit } from '@domain/appraisal';
 import { listSubmitViolations } from '@domain/submitRequirements';
 
 import { SubmitSheet } from './SubmitSheet';
@@ -23,11 +19,8 @@ import { SubmitSheet } from './SubmitSheet';
 /** The appraiser's next step: schedule the visit, mark it done, then submit. */
 export function SubmitBar({ workspace }: { workspace: AppraisalWorkspace }): ReactNode {
   const { t } = useTranslation(['submit', 'appraisal']);
-  const { formatRelativeDateTime } = useFormatter();
   const { haptics } = useServices();
   const router = useRouter();
-  const saveEdit = useSaveEdit();
-  const showToast = useShowToast();
   const [openSheet, setOpenSheet] = useState<'checklist' | 'visit' | null>(null);
   const { appraisal, template } = workspace;
   const violations = useMemo(
@@ -39,19 +32,7 @@ export function SubmitBar({ workspace }: { workspace: AppraisalWorkspace }): Rea
 
   function continueVisit(): void {
     if (plannedVisit) setOpenSheet('visit');
-    else router.push({ pathname: '/visit', params: { appraisalId: appraisal.id } });
-  }
-
-  async function markVisitDone({ id, appraiserId, ...details }: Visit): Promise<void> {
-    setOpenSheet(null);
-    const payload = { ...details, status: 'done' as const };
-    const isSaved = await saveEdit(appraisal.id, {
-      entity: 'visit',
-      op: 'upsert',
-      entityId: id,
-      payload,
-    });
-    if (isSaved) showToast({ message: t('visit.saved') });
+    else router.push({ pathname: '/visits/edit', params: { appraisalId: appraisal.id } });
   }
 
   function startSubmit(): void {
@@ -94,12 +75,10 @@ export function SubmitBar({ workspace }: { workspace: AppraisalWorkspace }): Rea
         onClose={() => setOpenSheet(null)}
       />
       {plannedVisit && (
-        <ConfirmSheet
+        <MarkVisitDoneSheet
           isVisible={openSheet === 'visit'}
-          title={t('visit.title')}
-          message={t('visit.message', { date: formatRelativeDateTime(plannedVisit.startsAt) })}
-          confirmLabel={t('visit.confirm')}
-          onConfirm={() => void markVisitDone(plannedVisit)}
+          appraisalId={appraisal.id}
+          visit={plannedVisit}
           onClose={() => setOpenSheet(null)}
         />
       )}

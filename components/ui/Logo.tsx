@@ -7,10 +7,10 @@ import { useTheme } from '@/context/ThemeContext';
 /** The boundary's vertices in a 100 x 100 box, starting at the roof's apex. */
 const VERTICES = [
   [50, 25],
-  [74, 44],
-  [70, 74],
-  [30, 74],
-  [26, 44],
+  [72, 44],
+  [72, 73],
+  [28, 73],
+  [28, 44],
 ];
 
 export function Logo({ size }: { size: number }): ReactNode {

@@ -15,7 +15,9 @@ export interface Formatter {
   /** "11 de enero de 2027". */
   formatFullDate(value: DateInput): string;
   /** "Lunes, 11 de enero". */
-  formatWeekdayDate(value: DateInput): string;
+  formatWeekdayDate(value: DateInput, timeZone?: string): string;
+  /** 15 gives "3 p. m." or "15". */
+  formatHour(hour: number): string;
   /** "lun". */
   formatWeekday(value: DateInput): string;
   /** "Enero de 2027". */
@@ -110,8 +112,12 @@ export function createFormatter({
         : `${formatNumber(sizeBytes / BYTES_PER_MB, 1)} MB`,
     formatFullDate: (value) =>
       formatWithOptions(value, { day: 'numeric', month: 'long', year: 'numeric' }),
-    formatWeekdayDate: (value) =>
-      capitalizeText(formatWithOptions(value, { weekday: 'long', day: 'numeric', month: 'long' })),
+    formatHour: (hour) =>
+      formatWithOptions(new Date(Date.UTC(2000, 0, 1, hour)), { hour: 'numeric', timeZone: 'UTC' }),
+    formatWeekdayDate: (value, timeZone) =>
+      capitalizeText(
+        formatWithOptions(value, { weekday: 'long', day: 'numeric', month: 'long', timeZone }),
+      ),
     formatWeekday: (value) => formatWithOptions(value, { weekday: 'short' }).replace('.', ''),
     formatMonth: (value) =>
       capitalizeText(formatWithOptions(value, { month: 'long', year: 'numeric' })),

@@ -1,3 +1,70 @@
 import type es from '../es/photos';
 
-export default {} satisfies typeof es;
+export default {
+  category: {
+    facade: 'Facade',
+    interior: 'Interior',
+    kitchen: 'Kitchen',
+    bathrooms: 'Bathrooms',
+    surroundings: 'Surroundings',
+    other: 'Other',
+  },
+  origin: {
+    camera: 'Camera',
+    gallery: 'Gallery',
+  },
+  progress: {
+    partial: '{{count}} of {{minimumCount}} photos',
+    complete: '{{count}} photos',
+    facadeMissing: 'Facade missing',
+    minimumMet: 'Minimum met',
+    reorderHint: 'Press and hold a photo to reorder it.',
+  },
+  takePhoto: 'Take photo',
+  takePhotoOf: 'Take photo: {{category}}',
+  pickPhotosOf: 'Choose from gallery: {{category}}',
+  importing: 'Saving {{number}} of {{total}}',
+  photoLabel: '{{category}}, photo {{number}} of {{total}}',
+  mainPhoto: 'Main photo',
+  unreadable_one: '{{count}} image couldn’t be read and wasn’t added.',
+  unreadable_other: '{{count}} images couldn’t be read and weren’t added.',
+  failed_one: '{{count}} photo wasn’t sent. It’s still saved on this phone.',
+  failed_other: '{{count}} photos weren’t sent. They’re still saved on this phone.',
+  cameraDenied: {
+    title: 'No permission to use the camera',
+    message: 'Turn it on in Settings, or choose photos that are already in your gallery.',
+    useGallery: 'Choose from gallery',
+  },
+  interrupted: {
+    recovered: 'The phone closed Lindero, but your photo was saved.',
+    lost: 'The phone closed Lindero before the photo was saved. Take it again.',
+    open: 'View photos',
+  },
+  empty: {
+    title: 'No photos',
+    message: 'They appear here once the appraiser sends them.',
+  },
+  viewer: {
+    position: '{{number}} of {{total}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    originalUnavailable: 'The full-size photo couldn’t be downloaded.',
+    noPosition: 'No position',
+  },
+  actions: {
+    makeMain: 'Main',
+    caption: 'Caption',
+    move: 'Move',
+    moveEarlier: 'Move earlier',
+    moveLater: 'Move later',
+    moveTo: 'Move to {{category}}',
+  },
+  captionLabel: 'Caption text',
+  captionPlaceholder: 'For example: damp on the north wall',
+  delete: {
+    title: 'Delete this photo?',
+    message: 'This can’t be undone.',
+    mainMessage: 'This can’t be undone. The next photo becomes the main one.',
+    confirm: 'Delete photo',
+  },
+} satisfies typeof es;

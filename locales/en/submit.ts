@@ -37,7 +37,6 @@ export default {
     title: 'Is the visit done?',
     message: 'Scheduled: {{date}}. The bank will see the progress, and it cannot be undone.',
     confirm: 'Yes, it is done',
-    saved: 'Visit marked done',
   },
   pending: {
     submit: 'Waiting to send',

@@ -1,1 +1,70 @@
-export default {};
+export default {
+  view: {
+    label: 'Vista de la agenda',
+    day: 'Día',
+    week: 'Semana',
+    list: 'Lista',
+  },
+  previousPeriod: 'Fechas anteriores',
+  nextPeriod: 'Fechas siguientes',
+  visitCount_one: '{{count}} visita',
+  visitCount_other: '{{count}} visitas',
+  minutes: '{{minutes}} min',
+  timeInZone: '{{time}} en {{city}}',
+  status: {
+    planned: 'Planeada',
+    done: 'Realizada',
+    cancelled: 'Cancelada',
+  },
+  overlap: 'Se cruza con otra visita',
+  empty: {
+    title: 'No hay visitas agendadas',
+    message: 'Estas fechas están libres.',
+  },
+  deliveredMissing: 'Faltan las visitas de {{appraisals}} ya entregad{{o}}s: necesitan conexión.',
+  deliveredTruncated:
+    'Hay demasiadas visitas de {{appraisals}} entregad{{o}}s. Solo se muestran las primeras.',
+  scheduleVisit: 'Agendar visita',
+  call: 'Llamar',
+  callClient: 'Llamar a {{clientName}}',
+  callFailed: 'Este dispositivo no puede llamar. El número es {{phone}}.',
+  shareConfirmation: 'Enviar confirmación',
+  confirmationMessage:
+    'Hola, {{clientName}}. Soy {{appraiserName}} y le escribo por {{theAppraisal}} que solicitó {{bankName}}. Le confirmo la visita a {{address}}.\n\n{{date}}, {{time}}\n\nDura unos {{minutes}} minutos. Si necesita otro horario, responda a este mensaje.',
+  options: 'Opciones de la visita',
+  markDone: {
+    action: 'Marcar como realizada',
+    message: 'Una visita realizada ya no se puede cancelar.',
+    movedToToday: 'Está agendada para más adelante, así que quedará con la fecha de hoy.',
+  },
+  cancel: {
+    action: 'Cancelar visita',
+    title: '¿Cancelar esta visita?',
+    message:
+      'Lindero no le avisa al cliente. Si no queda otra visita, {{theAppraisal}} vuelve a estar por agendar.',
+    keep: 'Mantener visita',
+  },
+  saved: {
+    planned: 'Visita agendada',
+    done: 'Visita realizada',
+    cancelled: 'Visita cancelada',
+  },
+  editor: {
+    editTitle: 'Editar visita',
+    appraisal: '{{Appraisal}}',
+    appraisalRequired: 'Elige {{theAppraisal}} que vas a visitar',
+    search: 'Código, dirección o cliente',
+    noAppraisals: 'No hay {{appraisals}} abiert{{o}}s que coincidan.',
+    searchForMore: 'Escribe para buscar entre el resto.',
+    date: 'Fecha',
+    time: 'Hora',
+    duration: 'Duración',
+    contactNote: 'Nota de contacto',
+    contactNotePlaceholder: 'Quién recibe, timbre, portería',
+    status: 'Estado',
+    inPast: 'Esta hora ya pasó.',
+    save: 'Guardar visita',
+    discardTitle: '¿Descartar los cambios?',
+    discardMessage: 'Esta visita tiene cambios sin guardar.',
+  },
+};

@@ -35,7 +35,6 @@ export default {
     title: '¿Ya hiciste la visita?',
     message: 'Agendada: {{date}}. El banco verá el avance y no se puede deshacer.',
     confirm: 'Sí, ya la hice',
-    saved: 'Visita marcada como realizada',
   },
   pending: {
     submit: 'En espera de envío',

@@ -1,3 +1,70 @@
 import type es from '../es/photos';
 
-export default {} satisfies typeof es;
+export default {
+  category: {
+    facade: 'Fachada',
+    interior: 'Interior',
+    kitchen: 'Cozinha',
+    bathrooms: 'Banheiros',
+    surroundings: 'Entorno',
+    other: 'Outras',
+  },
+  origin: {
+    camera: 'Câmera',
+    gallery: 'Galeria',
+  },
+  progress: {
+    partial: '{{count}} de {{minimumCount}} fotos',
+    complete: '{{count}} fotos',
+    facadeMissing: 'Falta a fachada',
+    minimumMet: 'Mínimo atingido',
+    reorderHint: 'Mantenha uma foto pressionada para reordenar.',
+  },
+  takePhoto: 'Tirar foto',
+  takePhotoOf: 'Tirar foto: {{category}}',
+  pickPhotosOf: 'Escolher da galeria: {{category}}',
+  importing: 'Salvando {{number}} de {{total}}',
+  photoLabel: '{{category}}, foto {{number}} de {{total}}',
+  mainPhoto: 'Foto principal',
+  unreadable_one: 'Não foi possível ler {{count}} imagem, e ela não foi adicionada.',
+  unreadable_other: 'Não foi possível ler {{count}} imagens, e elas não foram adicionadas.',
+  failed_one: '{{count}} foto não foi enviada. Ela continua salva neste celular.',
+  failed_other: '{{count}} fotos não foram enviadas. Elas continuam salvas neste celular.',
+  cameraDenied: {
+    title: 'Sem permissão para usar a câmera',
+    message: 'Ative em Ajustes, ou escolha fotos que já estão na sua galeria.',
+    useGallery: 'Escolher da galeria',
+  },
+  interrupted: {
+    recovered: 'O celular fechou o Lindero, mas sua foto foi salva.',
+    lost: 'O celular fechou o Lindero antes de salvar a foto. Tire de novo.',
+    open: 'Ver fotos',
+  },
+  empty: {
+    title: 'Sem fotos',
+    message: 'Elas aparecem aqui quando o avaliador enviar.',
+  },
+  viewer: {
+    position: '{{number}} de {{total}}',
+    previous: 'Foto anterior',
+    next: 'Próxima foto',
+    originalUnavailable: 'Não foi possível baixar a foto em tamanho original.',
+    noPosition: 'Sem posição',
+  },
+  actions: {
+    makeMain: 'Principal',
+    caption: 'Legenda',
+    move: 'Mover',
+    moveEarlier: 'Mover para antes',
+    moveLater: 'Mover para depois',
+    moveTo: 'Mover para {{category}}',
+  },
+  captionLabel: 'Texto da legenda',
+  captionPlaceholder: 'Por exemplo: umidade na parede norte',
+  delete: {
+    title: 'Excluir esta foto?',
+    message: 'Não é possível desfazer.',
+    mainMessage: 'Não é possível desfazer. A próxima foto passa a ser a principal.',
+    confirm: 'Excluir foto',
+  },
+} satisfies typeof es;

@@ -1,3 +1,71 @@
 import type es from '../es/schedule';
 
-export default {} satisfies typeof es;
+export default {
+  view: {
+    label: 'Visualização da agenda',
+    day: 'Dia',
+    week: 'Semana',
+    list: 'Lista',
+  },
+  previousPeriod: 'Datas anteriores',
+  nextPeriod: 'Próximas datas',
+  visitCount_one: '{{count}} vistoria',
+  visitCount_other: '{{count}} vistorias',
+  minutes: '{{minutes}} min',
+  timeInZone: '{{time}} em {{city}}',
+  status: {
+    planned: 'Planejada',
+    done: 'Realizada',
+    cancelled: 'Cancelada',
+  },
+  overlap: 'Coincide com outra vistoria',
+  empty: {
+    title: 'Nenhuma vistoria agendada',
+    message: 'Estas datas estão livres.',
+  },
+  deliveredMissing: 'Faltam as vistorias de avaliações já entregues: elas precisam de conexão.',
+  deliveredTruncated: 'Há vistorias demais de avaliações entregues. Só as primeiras aparecem.',
+  scheduleVisit: 'Agendar vistoria',
+  call: 'Ligar',
+  callClient: 'Ligar para {{clientName}}',
+  callFailed: 'Este aparelho não faz ligações. O número é {{phone}}.',
+  shareConfirmation: 'Enviar confirmação',
+  confirmationMessage:
+    'Olá, {{clientName}}. Sou {{appraiserName}} e escrevo sobre a avaliação solicitada por {{bankName}}. Confirmo a vistoria em {{address}}.\n\n{{date}}, {{time}}\n\nLeva cerca de {{minutes}} minutos. Se precisar de outro horário, responda a esta mensagem.',
+  options: 'Opções da vistoria',
+  markDone: {
+    action: 'Marcar como realizada',
+    message: 'Uma vistoria realizada não pode mais ser cancelada.',
+    movedToToday: 'Ela está agendada para mais tarde, então ficará com a data de hoje.',
+  },
+  cancel: {
+    action: 'Cancelar vistoria',
+    title: 'Cancelar esta vistoria?',
+    message:
+      'O Lindero não avisa o cliente. Se não houver outra vistoria, a avaliação volta a ficar por agendar.',
+    keep: 'Manter vistoria',
+  },
+  saved: {
+    planned: 'Vistoria agendada',
+    done: 'Vistoria realizada',
+    cancelled: 'Vistoria cancelada',
+  },
+  editor: {
+    editTitle: 'Editar vistoria',
+    appraisal: 'Avaliação',
+    appraisalRequired: 'Escolha a avaliação que você vai vistoriar',
+    search: 'Código, endereço ou cliente',
+    noAppraisals: 'Nenhuma avaliação aberta corresponde.',
+    searchForMore: 'Digite para buscar entre as demais.',
+    date: 'Data',
+    time: 'Hora',
+    duration: 'Duração',
+    contactNote: 'Nota de contato',
+    contactNotePlaceholder: 'Quem recebe, interfone, portaria',
+    status: 'Status',
+    inPast: 'Este horário já passou.',
+    save: 'Salvar vistoria',
+    discardTitle: 'Descartar as alterações?',
+    discardMessage: 'Esta vistoria tem alterações não salvas.',
+  },
+} satisfies typeof es;

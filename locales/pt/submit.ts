@@ -37,7 +37,6 @@ export default {
     title: 'Você já fez a vistoria?',
     message: 'Agendada: {{date}}. O banco verá o avanço e não é possível desfazer.',
     confirm: 'Sim, já fiz',
-    saved: 'Vistoria marcada como realizada',
   },
   pending: {
     submit: 'Aguardando envio',

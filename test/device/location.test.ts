@@ -8,6 +8,7 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   getLastKnownPositionAsync: jest.fn(),
+  getCurrentPositionAsync: async () => ({ coords: { latitude: 4.71, longitude: -74.07 } }),
   watchPositionAsync: jest.fn(),
 }));
 
@@ -76,7 +77,7 @@ describe('watchPosition', () => {
 describe('getRecentPosition', () => {
   it.each([
     [{ lat: 10.98, lng: -74.81 }, true, { coords: COORDS }],
-    [null, true, null],
+    [{ lat: 4.71, lng: -74.07 }, true, null],
     [null, false, { coords: COORDS }],
   ])(
     'returns %j when granted is %s and the last position is %j',

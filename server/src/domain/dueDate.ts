@@ -2,6 +2,9 @@ import type { AppraisalSummary } from './appraisal';
 
 type DueFields = Pick<AppraisalSummary, 'dueDate' | 'status'>;
 
+/** An appraisal due within this many days is shown as urgent. */
+export const DUE_SOON_DAY_COUNT = 2;
+
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** A delivered appraisal is no longer due. */
