@@ -9,7 +9,7 @@ import {
   useMemo,
   useRef,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ReportButton } from '@/components/report/ReportButton';
@@ -70,6 +70,7 @@ function FormProvider({ workspace }: FormTabProps): ReactNode {
 
   useEffect(() => {
     if (!fieldKey) return;
+    Keyboard.dismiss();
     form.store.jumpToField(fieldKey, { isHighlighted: true });
     // Cleared so that a second link to the same field also jumps.
     router.setParams({ field: undefined });

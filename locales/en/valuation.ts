@@ -80,6 +80,7 @@ export default {
     blockValue: 'Depreciated value',
     unitValue: 'Value per m²',
     meanUnitValue: 'Mean per m²',
+    standardDeviation: 'Sample standard deviation',
     variation: 'Coefficient of variation',
     marketValue: 'Market value',
   },

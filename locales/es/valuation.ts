@@ -78,6 +78,7 @@ export default {
     blockValue: 'Valor depreciado',
     unitValue: 'Valor por m²',
     meanUnitValue: 'Promedio por m²',
+    standardDeviation: 'Desviación estándar muestral',
     variation: 'Coeficiente de variación',
     marketValue: 'Valor de mercado',
   },

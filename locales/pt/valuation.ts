@@ -79,6 +79,7 @@ export default {
     blockValue: 'Valor depreciado',
     unitValue: 'Valor por m²',
     meanUnitValue: 'Média por m²',
+    standardDeviation: 'Desvio padrão amostral',
     variation: 'Coeficiente de variação',
     marketValue: 'Valor de mercado',
   },

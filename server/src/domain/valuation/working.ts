@@ -18,13 +18,14 @@ export type WorkingStepCode =
   | 'blockValue'
   | 'unitValue'
   | 'meanUnitValue'
+  | 'standardDeviation'
   | 'variation'
   | 'marketValue';
 
 /** One line of arithmetic, as the app and the report both show it. */
 export interface WorkingStep {
   code: WorkingStepCode;
-  /** Empty for an entered figure. */
+  /** Empty for an entered figure, and for a statistic over all comparables. */
   formula: string;
   result: string;
 }
@@ -132,9 +133,11 @@ export function listMarketSteps(market: MarketApproach, format: WorkingFormat): 
     },
   ];
   if (standardDeviation && variation) {
+    const deviation = formatAmount(standardDeviation, format);
+    steps.push({ code: 'standardDeviation', formula: '', result: deviation });
     steps.push({
       code: 'variation',
-      formula: `${formatAmount(standardDeviation, format)} ÷ ${mean}`,
+      formula: `${deviation} ÷ ${mean}`,
       result: formatFractionAsPercent(variation, format.locale),
     });
   }

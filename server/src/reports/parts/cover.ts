@@ -10,6 +10,7 @@ import { createValuePanel } from './valuePanel';
 
 const BANNER_HEIGHT = 124;
 const GAP = 18;
+const MIN_PHOTO_HEIGHT = 60;
 
 function drawBanner(canvas: Canvas, { appraisal, text }: ReportContent): void {
   const { document, left: x, width } = canvas;
@@ -57,8 +58,8 @@ export function drawCover(canvas: Canvas, content: ReportContent): void {
     blocks.reduce((sum, block) => sum + block.height, GAP);
 
   let y = BANNER_HEIGHT + GAP;
-  if (coverImage) {
-    const photoHeight = Math.min(canvas.bottom - y - textHeight - GAP, width * 0.75);
+  const photoHeight = Math.min(canvas.bottom - y - textHeight - GAP, width * 0.75);
+  if (coverImage && photoHeight >= MIN_PHOTO_HEIGHT) {
     drawPhoto(canvas, coverImage, y, photoHeight);
     y += photoHeight + GAP;
   }

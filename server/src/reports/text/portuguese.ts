@@ -57,7 +57,8 @@ export const PORTUGUESE_TEXT: ReportText = {
       blockValue: 'Valor depreciado',
       unitValue: 'Valor por m²',
       meanUnitValue: 'Média por m²',
-      variation: 'Coeficiente de variação (desvio padrão ÷ média)',
+      standardDeviation: 'Desvio padrão amostral',
+      variation: 'Coeficiente de variação',
       marketValue: 'Valor de mercado',
     },
     formatBlockTitle: (name, ageYears, conditionClass) =>

@@ -60,7 +60,8 @@ export function createSpanishText(countryCode: string): ReportText {
         blockValue: 'Valor depreciado',
         unitValue: 'Valor por m²',
         meanUnitValue: 'Promedio por m²',
-        variation: 'Coeficiente de variación (desviación estándar ÷ promedio)',
+        standardDeviation: 'Desviación estándar muestral',
+        variation: 'Coeficiente de variación',
         marketValue: 'Valor de mercado',
       },
       formatBlockTitle: (name, ageYears, conditionClass) =>
