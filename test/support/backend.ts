@@ -15,7 +15,7 @@ async function callBackend(path: string, body: object) {
 }
 
 /** The real server on a database of its own. `fixtures` are server/test/support/fixtures.ts. */
-export function createBackend(options: { corsOrigins?: string[]; backup?: string } = {}) {
+export function createBackend(options: { previewDirectory?: string; backup?: string } = {}) {
   const backend = {
     baseUrl: '',
     fixtures: new Proxy({} as Fixtures, {

@@ -10,7 +10,6 @@ export const MAX_JSON_DEPTH = 16;
 export const MAX_BATCH_CHANGE_COUNT = 50;
 export const MAX_BATCH_RECORD_COUNT = 200;
 
-export const MAX_FORM_VALUE_DEPTH = 5;
 /** Length of one field's value as JSON. */
 export const MAX_FORM_VALUE_LENGTH = 50_000;
 export const MAX_SHORT_TEXT_LENGTH = 255;

@@ -3,6 +3,8 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
+import express from 'express';
+
 import { createEmptyDatabase, createTemporaryDatabase } from '../../scripts/localDatabase';
 import { createApp } from '../../src/app';
 import { openDatabase } from '../../src/database/connection';
@@ -10,8 +12,18 @@ import { createDependencies, type Dependencies } from '../../src/dependencies';
 import { createLogger } from '../../src/logger';
 import { createFixtures } from './fixtures';
 
-export async function listenOnLoopback(dependencies: Dependencies, corsOrigins: string[] = []) {
-  const server = createApp(dependencies, { corsOrigins }).listen(0, '127.0.0.1');
+/** Serves an exported browser preview on the API's origin. A page's path can also be an API path. */
+function createPreviewHandler(previewDirectory: string) {
+  return express.Router().use(express.static(previewDirectory), (request, response, next) => {
+    if (request.get('Sec-Fetch-Mode') !== 'navigate') return next();
+    response.sendFile('index.html', { root: previewDirectory });
+  });
+}
+
+export async function listenOnLoopback(dependencies: Dependencies, previewDirectory = '') {
+  const app = createApp(dependencies);
+  const handler = previewDirectory ? express().use(createPreviewHandler(previewDirectory), app) : app;
+  const server = handler.listen(0, '127.0.0.1');
   server.keepAliveTimeout = 0;
   await once(server, 'listening');
   return {
@@ -35,7 +47,7 @@ async function createRestoredDatabase(backup: string) {
 }
 
 /** Starts the real app on a free port and on a database of its own, new or restored from `backup`. */
-export async function startTestServer({ corsOrigins = [] as string[], backup = '' } = {}) {
+export async function startTestServer({ previewDirectory = '', backup = '' } = {}) {
   const temporaryDatabase = await (backup
     ? createRestoredDatabase(backup)
     : createTemporaryDatabase());
@@ -46,7 +58,7 @@ export async function startTestServer({ corsOrigins = [] as string[], backup = '
     jwtSecret: randomBytes(32).toString('hex'),
     getCurrentTime: () => new Date(Date.now() + clock.offsetMs),
   });
-  const { baseUrl, close } = await listenOnLoopback(dependencies, corsOrigins);
+  const { baseUrl, close } = await listenOnLoopback(dependencies, previewDirectory);
   return {
     baseUrl,
     clock,
@@ -56,6 +68,7 @@ export async function startTestServer({ corsOrigins = [] as string[], backup = '
       ...createFixtures(dependencies, baseUrl),
       createBackup: async () =>
         execFileSync('pg_dump', ['--format=custom', temporaryDatabase.url]).toString('base64'),
+      getDatabaseUrl: async () => temporaryDatabase.url,
       setClockOffset: async (offsetMs: number) => void (clock.offsetMs = offsetMs),
     },
     async stop() {
