@@ -4,7 +4,8 @@ import { defineConfig } from '@playwright/test';
 
 function findChromium(): string {
   try {
-    const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
+    const command =
+      'command -v chromium || command -v chromium-browser || command -v google-chrome';
     return process.env.CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim();
   } catch {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');

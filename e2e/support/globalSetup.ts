@@ -11,11 +11,15 @@ export default async function setUpBrowserTests() {
   const stopBackendProcess = await startBackendProcess();
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'lindero-preview-'));
   copyPdfAssets();
-  execFileSync(path.resolve('node_modules/.bin/expo'), ['export', '--platform', 'web', '--output-dir', outputDirectory], {
-    cwd: 'dev',
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: '' },
-  });
+  execFileSync(
+    path.resolve('node_modules/.bin/expo'),
+    ['export', '--platform', 'web', '--output-dir', outputDirectory],
+    {
+      cwd: 'dev',
+      stdio: ['ignore', 'ignore', 'inherit'],
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: '' },
+    },
+  );
   process.env.PREVIEW_DIRECTORY = outputDirectory;
   return async () => {
     await stopBackendProcess();

@@ -21,7 +21,11 @@ export const test = baseTest.extend<{ backend: Backend }>({
   },
 });
 
-export async function runScript(backend: Backend, scriptPath: string, ...scriptArguments: string[]) {
+export async function runScript(
+  backend: Backend,
+  scriptPath: string,
+  ...scriptArguments: string[]
+) {
   const DATABASE_URL = await backend.fixtures.getDatabaseUrl();
   execFileSync(process.execPath, ['--import', 'tsx', scriptPath, ...scriptArguments], {
     env: { ...process.env, DATABASE_URL, TZ: 'America/Bogota' },
@@ -41,7 +45,10 @@ export async function openPreview(page: Page, backend: Backend) {
   await page.goto(backend.baseUrl);
 }
 
-export async function submitSignIn(page: Page, { email, password }: { email: string; password: string }) {
+export async function submitSignIn(
+  page: Page,
+  { email, password }: { email: string; password: string },
+) {
   await page.locator('input').nth(0).fill(email);
   await page.locator('input').nth(1).fill(password);
   await page.keyboard.press('Enter');

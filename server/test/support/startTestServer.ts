@@ -22,7 +22,9 @@ function createPreviewHandler(previewDirectory: string) {
 
 export async function listenOnLoopback(dependencies: Dependencies, previewDirectory = '') {
   const app = createApp(dependencies);
-  const handler = previewDirectory ? express().use(createPreviewHandler(previewDirectory), app) : app;
+  const handler = previewDirectory
+    ? express().use(createPreviewHandler(previewDirectory), app)
+    : app;
   const server = handler.listen(0, '127.0.0.1');
   server.keepAliveTimeout = 0;
   await once(server, 'listening');
