@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
-import { MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '@/constants/spacing';
+import { RADII, SHADOWS, SPACING } from '@/constants/spacing';
 import { type Appearance, STATUS_APPEARANCE } from '@/constants/statusAppearance';
 import { useFormatter } from '@/context/LocaleContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
@@ -44,7 +45,10 @@ export function NotificationRow({
         onPress={onOpen}
         style={styles.content}
       >
-        <IconTile {...APPEARANCE_BY_SUBJECT[status ?? kind]} />
+        <View>
+          <IconTile {...APPEARANCE_BY_SUBJECT[status ?? kind]} />
+          {!read && <View style={styles.dot} />}
+        </View>
         <View style={styles.text}>
           <AppText variant={read ? 'body' : 'cardTitle'}>{title}</AppText>
           <AppText variant="meta" color={read ? 'secondaryText' : 'primaryText'}>
@@ -56,11 +60,7 @@ export function NotificationRow({
         </View>
       </Touchable>
       {!read && (
-        <Touchable aria-label={t('markRead')} onPress={onMarkRead} style={styles.markButton}>
-          <View style={styles.ring}>
-            <View style={styles.dot} />
-          </View>
-        </Touchable>
+        <IconButton variant="plain" icon="checkmark" label={t('markRead')} onPress={onMarkRead} />
       )}
     </View>
   );
@@ -69,6 +69,7 @@ export function NotificationRow({
 const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
+    alignItems: 'center',
     marginBottom: SPACING.sm,
     borderWidth: 1,
     borderColor: colors.divider,
@@ -81,17 +82,15 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: { flex: 1, flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
   text: { flex: 1, gap: 2 },
-  markButton: {
-    width: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginLeft: -SPACING.sm,
-  },
-  ring: {
-    padding: 5,
-    borderWidth: 1,
-    borderColor: colors.controlOutline,
+  dot: {
+    position: 'absolute',
+    top: -SPACING.xs,
+    right: -SPACING.xs,
+    width: 14,
+    height: 14,
+    borderWidth: 2,
+    borderColor: colors.cardBackground,
     borderRadius: RADII.pill,
+    backgroundColor: colors.tones.danger.color,
   },
-  dot: { width: 10, height: 10, borderRadius: RADII.pill, backgroundColor: colors.primary },
 }));

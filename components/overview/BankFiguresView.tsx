@@ -19,7 +19,9 @@ export function BankFiguresView({ figures }: { figures: BankFigures }): ReactNod
   const { formatNumber, formatRelativeDateTime } = useFormatter();
   const router = useRouter();
   const openStages = figures.stages.filter((stage) => stage.status !== 'delivered');
-  const deliveredStage = figures.stages.find((stage) => stage.status === 'delivered');
+  const openCount = openStages.reduce((total, stage) => total + stage.appraisalCount, 0);
+  const deliveredCount =
+    figures.stages.find((stage) => stage.status === 'delivered')?.appraisalCount ?? 0;
 
   const openStatus = (status: AppraisalStatus | 'all'): void =>
     router.navigate({ pathname: '/tracking', params: { status } });
@@ -34,9 +36,9 @@ export function BankFiguresView({ figures }: { figures: BankFigures }): ReactNod
         tiles={[
           {
             icon: 'layers',
-            tone: 'info',
-            label: t('overview.open'),
-            count: openStages.reduce((total, stage) => total + stage.appraisalCount, 0),
+            tone: 'neutral',
+            label: t('overview.total'),
+            count: openCount + deliveredCount,
             onPress: () => openStatus('all'),
           },
           {
@@ -49,7 +51,7 @@ export function BankFiguresView({ figures }: { figures: BankFigures }): ReactNod
           {
             ...STATUS_APPEARANCE.delivered,
             label: t('overview.delivered'),
-            count: deliveredStage?.appraisalCount ?? 0,
+            count: deliveredCount,
             onPress: () => openStatus('delivered'),
           },
         ]}
@@ -57,6 +59,7 @@ export function BankFiguresView({ figures }: { figures: BankFigures }): ReactNod
       <StageChart
         title={t('overview.byStage')}
         icon="stats-chart"
+        total={formatNumber(openCount)}
         bars={openStages.map(({ status, appraisalCount }) => ({
           status,
           value: appraisalCount,

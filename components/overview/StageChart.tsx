@@ -15,6 +15,7 @@ import type { AppraisalStatus } from '@domain/appraisal';
 interface StageChartProps extends PropsWithChildren {
   title: string;
   icon: IconName;
+  total?: string;
   bars: { status: AppraisalStatus; value: number; valueText: string }[];
   onPressBar: (status: AppraisalStatus) => void;
 }
@@ -23,6 +24,7 @@ interface StageChartProps extends PropsWithChildren {
 export function StageChart({
   title,
   icon,
+  total,
   bars,
   onPressBar,
   children,
@@ -33,7 +35,7 @@ export function StageChart({
   const maxValue = Math.max(...bars.map((bar) => bar.value));
 
   return (
-    <SectionCard title={title} icon={icon} layout="rows">
+    <SectionCard title={title} icon={icon} accessory={total} layout="rows">
       <View style={styles.chart}>
         {bars.map(({ status, value, valueText }) => {
           const appearance = STATUS_APPEARANCE[status];

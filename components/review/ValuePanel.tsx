@@ -7,13 +7,13 @@ import { Card } from '@/components/ui/Card';
 
 import type { ValueText } from './useValueText';
 
-export function ValuePanel({ value, details }: ValueText): ReactNode {
+export function ValuePanel({ value, currencyCode, details }: ValueText): ReactNode {
   const { t } = useTranslation('review');
   return (
     <Card>
       <View accessible>
         <AppText variant="label" color="secondaryText">
-          {t('summary.value')}
+          {`${t('summary.value')} · ${currencyCode}`}
         </AppText>
         <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
           {value}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocale } from '@/context/LocaleContext';
 import type { AppraisalWorkspace } from '@/lib/database/appraisals';
 import { getCountry } from '@domain/countries';
+import { getCurrencyLabel } from '@domain/currencies';
 import { formatExactMoney, formatMoney } from '@domain/numbers/numberFormat';
 import { calculateUnitValue } from '@domain/review/unitValue';
 import { calculateValuation } from '@domain/valuation/valuation';
@@ -11,6 +12,7 @@ import { calculateValuation } from '@domain/valuation/valuation';
 export interface ValueText {
   /** In the country's currency, or in the second unit when no rate converts it. */
   value: string;
+  currencyCode: string;
   /** The value in the second unit and the value per m², where the form has them. */
   details: string[];
 }
@@ -37,5 +39,6 @@ export function useValueText({ appraisal, template }: AppraisalWorkspace): Value
     const amount = formatExactMoney(unitValue, valuation.currencyCode, locale);
     details.push(t('summary.unitValue', { amount }));
   }
-  return { value, details };
+  const currencyCode = getCurrencyLabel(amounts[0]?.currencyCode ?? country.currencyCode);
+  return { value, currencyCode, details };
 }

@@ -9,17 +9,19 @@ import { RADII } from '@/constants/spacing';
 import { useErrorText } from '@/hooks/useErrorText';
 import type { StoredAppraisal } from '@/hooks/useStoredAppraisal';
 import { isUnreachable } from '@/lib/api/apiError';
-import type { AppraisalRecord } from '@domain/appraisal';
+import type { AppraisalRecord, AppraisalSummary } from '@domain/appraisal';
 
 import { DeliveredValueCard } from './DeliveredValueCard';
 import { StageTimeline } from './StageTimeline';
 import { TrackingSummaryCard } from './TrackingSummaryCard';
 
-export function TrackingDetail({
-  stored,
-}: {
+interface TrackingDetailProps {
   stored: StoredAppraisal<AppraisalRecord>;
-}): ReactNode {
+  /** All that the phone holds of an appraisal that was first pulled after its delivery. */
+  summary: AppraisalSummary | null | undefined;
+}
+
+export function TrackingDetail({ stored, summary }: TrackingDetailProps): ReactNode {
   const { t } = useTranslation('tracking');
   const router = useRouter();
   const { describeError } = useErrorText();
@@ -27,10 +29,13 @@ export function TrackingDetail({
   switch (stored.status) {
     case 'loading':
       return (
-        <SkeletonGroup>
-          <Skeleton height={200} radius={RADII.card} />
-          <Skeleton height={420} radius={RADII.section} />
-        </SkeletonGroup>
+        <>
+          {summary && <TrackingSummaryCard appraisal={summary} />}
+          <SkeletonGroup>
+            {!summary && <Skeleton height={200} radius={RADII.card} />}
+            <Skeleton height={420} radius={RADII.section} />
+          </SkeletonGroup>
+        </>
       );
     case 'not_found':
       return (
@@ -44,7 +49,12 @@ export function TrackingDetail({
     case 'error': {
       const { error, retry } = stored;
       const message = isUnreachable(error) ? t('detail.offlineMessage') : describeError(error);
-      return <ErrorState message={message} onRetry={retry} />;
+      return (
+        <>
+          {summary && <TrackingSummaryCard appraisal={summary} />}
+          <ErrorState message={message} onRetry={retry} />
+        </>
+      );
     }
     case 'ready':
       return (

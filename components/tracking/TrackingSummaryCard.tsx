@@ -22,6 +22,7 @@ export function TrackingSummaryCard({ appraisal }: { appraisal: AppraisalSummary
   const { status, statusChangedAt, dueDate, loanNumber } = appraisal;
   const isDelivered = status === 'delivered';
   const isOverdue = (countDaysUntilDue(appraisal, getToday()) ?? 0) < 0;
+  const stageDays = countElapsedDays(statusChangedAt);
   const totalDays = countElapsedDays(
     appraisal.createdAt,
     isDelivered ? statusChangedAt : undefined,
@@ -52,7 +53,9 @@ export function TrackingSummaryCard({ appraisal }: { appraisal: AppraisalSummary
         ) : (
           <Fact
             label={t('detail.inStage')}
-            value={t('common:dayCount', { count: countElapsedDays(statusChangedAt) })}
+            value={
+              stageDays === 0 ? t('detail.sinceToday') : t('common:dayCount', { count: stageDays })
+            }
           />
         )}
         <Fact label={t('detail.total')} value={t('common:dayCount', { count: totalDays })} />

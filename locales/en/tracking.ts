@@ -2,7 +2,7 @@ import type es from '../es/tracking';
 
 export default {
   overview: {
-    open: 'In progress',
+    total: 'In total',
     overdue: 'Overdue',
     delivered: 'Delivered',
     byStage: 'In progress by stage',
@@ -19,6 +19,7 @@ export default {
   },
   detail: {
     loan: 'Loan {{loanNumber}}',
+    sinceToday: 'Since today',
     inStage: 'In this stage',
     total: 'Total',
     due: 'Due',
@@ -32,7 +33,8 @@ export default {
     unavailableTitle: 'This appraisal is no longer available',
     unavailableMessage: 'It was cancelled, or it isn’t your bank’s.',
     backToList: 'Go to Tracking',
-    offlineMessage: 'The details aren’t on this phone yet. Connect to download them.',
+    offlineMessage:
+      'Connect to download the progress and the value. They then show without signal.',
   },
   timeline: {
     title: 'Progress',

@@ -1,9 +1,10 @@
 export default {
   title: 'Notificaciones',
   unread: 'Sin leer',
+  unreadCount_one: '{{formattedCount}} sin leer',
+  unreadCount_other: '{{formattedCount}} sin leer',
   markRead: 'Marcar como leída',
   markAllRead: 'Marcar todas como leídas',
-  allRead: 'Todas marcadas como leídas',
   emptyTitle: 'No hay notificaciones',
   emptyMessage: 'Aquí verás las novedades de tus {{appraisals}}.',
   refresh: 'Buscar novedades',

@@ -1,6 +1,6 @@
 export default {
   overview: {
-    open: 'En curso',
+    total: 'En total',
     overdue: 'Vencid{{o}}s',
     delivered: 'Entregad{{o}}s',
     byStage: 'En curso por etapa',
@@ -17,6 +17,7 @@ export default {
   },
   detail: {
     loan: 'Crédito {{loanNumber}}',
+    sinceToday: 'Desde hoy',
     inStage: 'En esta etapa',
     total: 'Total',
     due: 'Vence',
@@ -30,7 +31,7 @@ export default {
     unavailableTitle: '{{ThisAppraisal}} ya no está disponible',
     unavailableMessage: 'Se canceló o no pertenece a tu banco.',
     backToList: 'Ir a Seguimiento',
-    offlineMessage: 'El detalle aún no está en este teléfono. Conéctate para descargarlo.',
+    offlineMessage: 'Conéctate para descargar el avance y el valor. Después los verás sin señal.',
   },
   timeline: {
     title: 'Avance',

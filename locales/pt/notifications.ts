@@ -3,9 +3,10 @@ import type es from '../es/notifications';
 export default {
   title: 'Notificações',
   unread: 'Não lida',
+  unreadCount_one: '{{formattedCount}} não lida',
+  unreadCount_other: '{{formattedCount}} não lidas',
   markRead: 'Marcar como lida',
   markAllRead: 'Marcar todas como lidas',
-  allRead: 'Todas marcadas como lidas',
   emptyTitle: 'Nenhuma notificação',
   emptyMessage: 'As novidades das suas avaliações aparecem aqui.',
   refresh: 'Buscar novidades',

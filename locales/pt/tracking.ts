@@ -2,7 +2,7 @@ import type es from '../es/tracking';
 
 export default {
   overview: {
-    open: 'Em curso',
+    total: 'No total',
     overdue: 'Atrasadas',
     delivered: 'Entregues',
     byStage: 'Em curso por etapa',
@@ -19,6 +19,7 @@ export default {
   },
   detail: {
     loan: 'Crédito {{loanNumber}}',
+    sinceToday: 'Desde hoje',
     inStage: 'Nesta etapa',
     total: 'Total',
     due: 'Vence',
@@ -32,7 +33,7 @@ export default {
     unavailableTitle: 'Esta avaliação não está mais disponível',
     unavailableMessage: 'Foi cancelada ou não pertence ao seu banco.',
     backToList: 'Ver todas as avaliações',
-    offlineMessage: 'Os detalhes ainda não estão neste celular. Conecte-se para baixá-los.',
+    offlineMessage: 'Conecte-se para baixar o andamento e o valor. Depois eles aparecem sem sinal.',
   },
   timeline: {
     title: 'Andamento',
