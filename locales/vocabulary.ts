@@ -1,1 +1,1 @@
-export { getVocabulary, type Vocabulary } from '@domain/vocabulary';
+export { getVocabulary } from '@domain/vocabulary';

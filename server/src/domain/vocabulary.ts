@@ -48,7 +48,7 @@ const GENERAL_VOCABULARY = {
   RegistryNumber: 'Número de registro',
 };
 
-export type Vocabulary = typeof GENERAL_VOCABULARY;
+type Vocabulary = typeof GENERAL_VOCABULARY;
 
 const TASACION_TERMS = { ...FEMININE_APPRAISAL, appraiser: 'tasador', Appraiser: 'Tasador' };
 

@@ -6,7 +6,7 @@ import { appraisals, banks, exchangeRates } from '../database/schema';
 import type { ExchangeRate } from '../domain/appraisal';
 import { getCountry } from '../domain/countries';
 
-export interface ExchangeRateInput {
+interface ExchangeRateInput {
   countryCode: string;
   /** Decimal string: units of the country's currency per unit of its second unit. */
   rate: string;

@@ -15,7 +15,7 @@ import {
 } from './queries';
 
 /** A bank's own template, a country's default, or with neither the general default. */
-export interface TemplateOwner {
+interface TemplateOwner {
   bankId?: string;
   countryCode?: string;
 }

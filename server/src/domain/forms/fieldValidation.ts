@@ -34,7 +34,7 @@ export interface ValueViolation {
   rowIndex?: number;
 }
 
-export interface FieldViolation extends ValueViolation {
+interface FieldViolation extends ValueViolation {
   fieldKey: string;
 }
 

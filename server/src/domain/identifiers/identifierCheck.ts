@@ -1,7 +1,7 @@
 import { stdnum } from 'stdnum';
 import type { IdentifierType } from '../forms/template';
 
-export interface IdentifierCheck {
+interface IdentifierCheck {
   /** `doubtful` warns and never blocks; `unchecked` means that no rule is known. */
   status: 'valid' | 'unchecked' | 'doubtful' | 'invalid';
   /** The document that the text was read as, such as NIT. */

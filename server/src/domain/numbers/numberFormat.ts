@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { getCurrency } from '../currencies';
 
-export interface NumberSeparators {
+interface NumberSeparators {
   decimal: string;
   group: string;
 }

@@ -4,7 +4,7 @@ import { CURRENCY_SYMBOLS } from '../currencies';
 import { isDecimalString } from './decimal';
 import { getNumberSeparators } from './numberFormat';
 
-export type NumberInputResult =
+type NumberInputResult =
   { value: string; alternativeValue?: string } | { errorCode: 'empty' | 'invalid_number' };
 
 // Longest first, so that "B/." is removed whole and leaves no separator behind.

@@ -1,7 +1,7 @@
 import type { MarketApproach } from './marketApproach';
 
 /** Positions along the value axis, from 0 to 1. Floats are exact enough for drawing. */
-export interface ComparableChart {
+interface ComparableChart {
   points: { rowIndex: number; position: number; isOutsideBand: boolean }[];
   meanPosition: number;
   /** The mean plus and minus the variation limit; null without a limit. */

@@ -58,11 +58,7 @@ function valueLand(
 }
 
 /** `row` must be valid. */
-export function valueBlock(
-  row: FormValues,
-  rowIndex: number,
-  currencyCode: string,
-): BlockValuation {
+function valueBlock(row: FormValues, rowIndex: number, currencyCode: string): BlockValuation {
   const input = {
     ageYears: readCell(row, 'ageYears').toFixed(),
     usefulLifeYears: readCell(row, 'usefulLifeYears').toFixed(),

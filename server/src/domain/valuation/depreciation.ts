@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 export const CONDITION_CLASSES = ['1', '1.5', '2', '2.5', '3', '3.5', '4', '4.5', '5'] as const;
-export type ConditionClass = (typeof CONDITION_CLASSES)[number];
+type ConditionClass = (typeof CONDITION_CLASSES)[number];
 
 /** Heidecke's coefficient of each condition class, as a fraction. */
 const CONDITION_COEFFICIENTS: Record<ConditionClass, string> = {
@@ -16,7 +16,7 @@ const CONDITION_COEFFICIENTS: Record<ConditionClass, string> = {
   '5': '1',
 };
 
-export interface DepreciationInput {
+interface DepreciationInput {
   ageYears: number | string;
   usefulLifeYears: number | string;
   conditionClass: number | string;

@@ -41,7 +41,7 @@ export function roundUnitValue(unitValue: Big, currencyCode: string): Big {
 }
 
 /** `row` must be valid. */
-export function valueComparable(
+function valueComparable(
   template: TemplateDefinition,
   row: FormValues,
   rowIndex: number,

@@ -1,5 +1,5 @@
 /** `standalone` counts ("veintiuno"); the others precede a noun ("veintiún", "veintiuna"). */
-export type SpanishForm = 'standalone' | 'masculine' | 'feminine';
+type SpanishForm = 'standalone' | 'masculine' | 'feminine';
 
 const BELOW_THIRTY = (
   'cero uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince ' +

@@ -1,5 +1,5 @@
-import type { Photo } from '../../domain/appraisal';
 import type { Canvas } from '../pdf/canvas';
+import { joinLines } from '../pdf/fonts';
 import type { Block } from '../pdf/pagination';
 import { COLORS, COLUMN_GAP, TEXT_STYLES } from '../pdf/styles';
 import { createHeading } from '../pdf/textBlocks';
@@ -10,16 +10,12 @@ const FRAME_HEIGHT = 168;
 const TITLE_HEIGHT = 17;
 const ROW_GAP = 10;
 
-function formatCaption(photo: Photo): string {
-  return photo.caption.replace(/\s+/g, ' ').trim();
-}
-
 function createPhotoRow(canvas: Canvas, content: ReportContent, firstIndex: number): Block {
   const photos = content.appraisal.photos.slice(firstIndex, firstIndex + 2);
   const labels = content.text.photos;
   const width = (canvas.width - COLUMN_GAP) / 2;
   const captionHeights = photos.map((photo) =>
-    canvas.measureHeight(formatCaption(photo), TEXT_STYLES.label, width),
+    canvas.measureHeight(joinLines(photo.caption), TEXT_STYLES.label, width),
   );
   return {
     height: FRAME_HEIGHT + TITLE_HEIGHT + Math.max(...captionHeights) + ROW_GAP,
@@ -44,7 +40,7 @@ function createPhotoRow(canvas: Canvas, content: ReportContent, firstIndex: numb
         const title = `${firstIndex + index + 1}. ${labels.categories[photo.category]}`;
         const titleY = y + FRAME_HEIGHT + 4;
         const captionY = canvas.drawText(title, TEXT_STYLES.cellStrong, { x, y: titleY, width });
-        canvas.drawText(formatCaption(photo), TEXT_STYLES.label, { x, y: captionY, width });
+        canvas.drawText(joinLines(photo.caption), TEXT_STYLES.label, { x, y: captionY, width });
       });
     },
   };

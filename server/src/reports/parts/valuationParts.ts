@@ -15,6 +15,7 @@ import {
   type WorkingStep,
 } from '../../domain/valuation/working';
 import type { Canvas } from '../pdf/canvas';
+import { joinLines } from '../pdf/fonts';
 import type { Block } from '../pdf/pagination';
 import { TEXT_STYLES } from '../pdf/styles';
 import { createTableBlocks, type TableColumn, type TableRow } from '../pdf/tableBlocks';
@@ -51,7 +52,7 @@ export function* createCostBlocks(canvas: Canvas, content: ReportContent): Gener
   const rows = cost.land ? [createStepRow(describeLandValue(cost.land, format), content)] : [];
   for (const block of cost.blocks) {
     const title = labels.formatBlockTitle(
-      block.name,
+      joinLines(block.name),
       formatDecimal(block.ageYears, locale),
       formatDecimal(block.conditionClass, locale),
     );
@@ -106,10 +107,10 @@ export function* createMarketBlocks(canvas: Canvas, content: ReportContent): Gen
       const factor = comparable.adjustmentFactors[index] ?? '1';
       return factor === '1' ? [] : `${labels.factors[key]} ${formatDecimal(factor, locale)}`;
     });
-    const title = `${comparable.rowIndex + 1}. ${comparable.address}`;
+    const title = `${comparable.rowIndex + 1}. ${joinLines(comparable.address)}`;
     return {
       cells: [
-        `${title}\n${comparable.source}`.trim(),
+        `${title}\n${joinLines(comparable.source)}`.trim(),
         `${formula}\n${factors.join(', ')}`.trim(),
         result,
       ],

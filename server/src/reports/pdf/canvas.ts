@@ -3,7 +3,7 @@ import PDFDocument from 'pdfkit';
 import { convertToPrintableText, FONT_FILES } from './fonts';
 import { PAGE_MARGINS, type TextStyle } from './styles';
 
-export interface TextBox {
+interface TextBox {
   x: number;
   y: number;
   width: number;

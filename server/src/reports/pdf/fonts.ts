@@ -22,6 +22,9 @@ const SUBSTITUTES: Record<string, string> = { '≤': '<=', '≥': '>=', '₡': '
 const EMOJI_OR_CONTROL =
   /\p{Extended_Pictographic}|\p{Emoji_Component}|\p{C}|\p{Variation_Selector}/u;
 
+// pdfkit wraps an unbroken word in quadratic time: 4,000 letters held the event loop for 750 ms.
+const LONG_WORD = /[^ \n]{80}(?=[^ \n])/g;
+
 function isSupported(text: string): boolean {
   return [...text].every((character) => SUPPORTED_CODE_POINTS.has(character.codePointAt(0) ?? 0));
 }
@@ -35,11 +38,17 @@ function replaceCharacter(character: string): string {
   return isSupported(decomposed) ? decomposed : (SUBSTITUTES[character] ?? '?');
 }
 
+export function joinLines(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 /** Replaces what the font would draw as an empty box, and cuts a draft past the longest valid text. */
 export function convertToPrintableText(text: string): string {
   const boundedText = text.length > MAX_NOTE_LENGTH ? `${text.slice(0, MAX_NOTE_LENGTH)}…` : text;
   return boundedText
     .normalize('NFC')
     .replace(/\r\n?/g, '\n')
-    .replace(/[^\n -~]/gu, replaceCharacter);
+    .replace(/[^\n -~]/gu, replaceCharacter)
+    .replace(/\n\s*\n/g, '\n\n')
+    .replace(LONG_WORD, '$& ');
 }
