@@ -159,9 +159,10 @@ export function useAppraisalList(criteria: ListCriteria): AppraisalListState {
     localError: local.error,
     serverError: isOnline ? server.error : null,
     loadMore() {
-      // While a requested page is still on its way, the end of the list asks for no other.
-      const isPageComplete = items.length === rowLimit || !(local.isFetching || server.isFetching);
-      if (hasMore && isPageComplete) setPaging({ criteriaKey, pageCount: pageCount + 1 });
+      // Derived from the rows shown, so that a repeated call asks for the same page.
+      const nextPageCount = Math.floor(items.length / PAGE_SIZE) + 1;
+      if (hasMore && nextPageCount > pageCount)
+        setPaging({ criteriaKey, pageCount: nextPageCount });
     },
     retry() {
       if (local.isError) void local.refetch();

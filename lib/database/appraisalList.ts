@@ -1,6 +1,6 @@
 import type { AppraisalStatus } from '@domain/appraisal';
 import type { ListCriteria, ListPosition } from '@domain/appraisalList';
-import { parseSearchQuery, type SearchPattern } from '@domain/search/searchQuery';
+import { parseSearchQuery, type SearchPattern, type SearchQuery } from '@domain/search/searchQuery';
 
 import type { SqlValue } from '../services';
 import type { LocalSummary } from './appraisals';
@@ -36,8 +36,23 @@ function joinConditions(operator: 'and' | 'or', conditions: Condition[]): Condit
   };
 }
 
-function buildPatternCondition(pattern: SearchPattern): Condition {
-  return { sql: 'search_text glob ?', parameters: [`*${pattern.join('*')}*`] };
+function buildPatternsCondition(patterns: SearchPattern[]): Condition {
+  const globs = patterns.map((pattern) => `*${pattern.join('*')}*`);
+  return joinConditions(
+    'and',
+    globs.map((glob) => ({ sql: 'search_text glob ?', parameters: [glob] })),
+  );
+}
+
+/**
+ * GLOB tries a pattern at every occurrence of its first character, and the alternatives start with
+ * a space. The required substrings come first because they reject a row in a third of the time.
+ */
+function buildSearchCondition({ requiredSubstrings, alternatives }: SearchQuery): Condition {
+  return joinConditions('and', [
+    buildPatternsCondition(requiredSubstrings.map((substring) => [substring])),
+    joinConditions('or', alternatives.map(buildPatternsCondition)),
+  ]);
 }
 
 function listFilterConditions(criteria: ListCriteria): Condition[] {
@@ -48,10 +63,8 @@ function listFilterConditions(criteria: ListCriteria): Condition[] {
     [`${DUE_SORT_KEY} < ?`]: criteria.overdueOn,
   }).flatMap(([sql, value]): Condition[] => (value === null ? [] : [{ sql, parameters: [value] }]));
 
-  const alternatives = parseSearchQuery(criteria.queryText)?.alternatives.map((patterns) =>
-    joinConditions('and', patterns.map(buildPatternCondition)),
-  );
-  return alternatives ? [...conditions, joinConditions('or', alternatives)] : conditions;
+  const searchQuery = parseSearchQuery(criteria.queryText);
+  return searchQuery ? [...conditions, buildSearchCondition(searchQuery)] : conditions;
 }
 
 function buildAfterCondition(criteria: ListCriteria, after: ListPosition): Condition {

@@ -14,6 +14,8 @@ export type SearchPattern = string[];
 export interface SearchQuery {
   /** Empty when nothing can match. */
   alternatives: SearchPattern[][];
+  /** Implied by every alternative, likely rarest first. A scan tests them before the patterns. */
+  requiredSubstrings: string[];
 }
 
 export interface QueryTerms {
@@ -106,9 +108,13 @@ export function getSerialNumberTerm(terms: QueryTerms): string | null {
   return isSingleNumber ? removeLeadingZeros(terms.identifier) + NUMBER_TERMINATOR : null;
 }
 
+/** Longer terms are rarer, and both databases stop at the first condition that fails. */
+function sortByLength(terms: string[]): string[] {
+  return [...new Set(terms)].sort((first, second) => second.length - first.length);
+}
+
 function buildWordPatterns(words: string[]): SearchPattern[] {
-  // Longer words are rarer, and both databases stop at the first condition that fails.
-  return [...new Set(words)].sort((a, b) => b.length - a.length).map((word) => [` ${word}`]);
+  return sortByLength(words).map((word) => [` ${word}`]);
 }
 
 /** Matches the address, locality and client name only: "av 68" must not match "AV-" in a code. */
@@ -129,18 +135,25 @@ function buildIdentifierPattern(terms: QueryTerms): SearchPattern | null {
   return serialNumberTerm ? [IDENTIFIER_DELIMITER, ` ${serialNumberTerm}`] : null;
 }
 
+function listAlternatives(terms: QueryTerms): SearchPattern[][] {
+  const wordPatterns = buildWordPatterns(terms.words);
+  // A single word may be the start of an identifier as well.
+  if (terms.numbers.length === 0 && wordPatterns.length <= 1) {
+    return wordPatterns.map((pattern) => [pattern]);
+  }
+  const alternatives = [buildTextPatterns(terms)];
+  const identifierPattern = buildIdentifierPattern(terms);
+  if (identifierPattern) alternatives.push([identifierPattern, ...wordPatterns]);
+  return alternatives;
+}
+
 /** Returns null for a blank queryText, which filters nothing. Punctuation alone matches nothing. */
 export function parseSearchQuery(queryText: string): SearchQuery | null {
   if (queryText.trim() === '') return null;
   const terms = splitQueryTerms(queryText);
-  const wordPatterns = buildWordPatterns(terms.words);
-  // A single word may be the start of an identifier as well.
-  if (terms.numbers.length === 0 && wordPatterns.length <= 1) {
-    return { alternatives: wordPatterns.map((pattern) => [pattern]) };
-  }
-
-  const alternatives = [buildTextPatterns(terms)];
-  const identifierPattern = buildIdentifierPattern(terms);
-  if (identifierPattern) alternatives.push([identifierPattern, ...wordPatterns]);
-  return { alternatives };
+  const digitRuns = terms.numbers.map((number) => number.replace(/\D/g, ''));
+  return {
+    alternatives: listAlternatives(terms),
+    requiredSubstrings: [...sortByLength(digitRuns), ...sortByLength(terms.words)],
+  };
 }
