@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useFormatter } from '@/context/LocaleContext';
 import { useSession } from '@/context/SessionContext';
+import { useNow } from '@/hooks/useNow';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 5 || hour >= 19) return 'evening';
@@ -15,7 +16,7 @@ export function Greeting(): ReactNode {
   const { t } = useTranslation('home');
   const { formatWeekdayDate } = useFormatter();
   const { name, bankName } = useSession().user;
-  const now = new Date();
+  const now = useNow();
   return (
     <View>
       <AppText variant="meta" color="secondaryText">

@@ -15,6 +15,7 @@ interface HomeContentProps<Data> {
   /** Before the first sync has finished, empty data means "not downloaded" rather than "no work". */
   isEmpty: (data: Data) => boolean;
   renderData: (data: Data) => ReactNode;
+  hasFeatureCard?: boolean;
 }
 
 /** The greeting, pull to refresh, and the loading and error states of a Home that reads SQLite. */
@@ -22,6 +23,7 @@ export function HomeContent<Data>({
   query,
   isEmpty,
   renderData,
+  hasFeatureCard,
 }: HomeContentProps<Data>): ReactNode {
   const { describeError, describeErrorCode } = useErrorText();
   const { isRefreshing, syncNow } = useManualSync();
@@ -32,7 +34,7 @@ export function HomeContent<Data>({
   function renderContent(): ReactNode {
     if (error) return <ErrorState message={describeError(error)} onRetry={() => void refetch()} />;
     if (data && (hasSynced || !isEmpty(data))) return renderData(data);
-    if (!data || !syncErrorCode) return <HomeSkeleton />;
+    if (!data || !syncErrorCode) return <HomeSkeleton hasFeatureCard={hasFeatureCard} />;
     return <ErrorState message={describeErrorCode(syncErrorCode)} onRetry={() => void syncNow()} />;
   }
 

@@ -15,6 +15,11 @@ import { countDaysUntilDue } from '@domain/dueDate';
 /** From this many days on, the wait is shown as a warning. */
 const LONG_WAIT_DAY_COUNT = 3;
 
+interface QueueItemProps {
+  appraisal: AppraisalSummary;
+  now: Date;
+}
+
 interface QueueFacts {
   waitText: string;
   isLongWait: boolean;
@@ -22,9 +27,9 @@ interface QueueFacts {
   isOverdue: boolean;
 }
 
-function useQueueFacts(appraisal: AppraisalSummary): QueueFacts {
+function useQueueFacts(appraisal: AppraisalSummary, now: Date): QueueFacts {
   const { t } = useTranslation('review');
-  const count = countElapsedDays(appraisal.statusChangedAt);
+  const count = countElapsedDays(appraisal.statusChangedAt, now);
   return {
     waitText: count === 0 ? t('home.waitingToday') : t('home.waiting', { count }),
     isLongWait: count >= LONG_WAIT_DAY_COUNT,
@@ -33,10 +38,10 @@ function useQueueFacts(appraisal: AppraisalSummary): QueueFacts {
   };
 }
 
-export function NextReviewCard({ appraisal }: { appraisal: AppraisalSummary }): ReactNode {
+export function NextReviewCard({ appraisal, now }: QueueItemProps): ReactNode {
   const { t } = useTranslation('review');
   const openAppraisal = useOpenAppraisal();
-  const { waitText, isResubmission, isOverdue } = useQueueFacts(appraisal);
+  const { waitText, isResubmission, isOverdue } = useQueueFacts(appraisal, now);
   const marks = [isResubmission && t('home.resubmitted'), isOverdue && t('home.overdue')];
   return (
     <FeatureCard
@@ -56,9 +61,9 @@ export function NextReviewCard({ appraisal }: { appraisal: AppraisalSummary }): 
   );
 }
 
-function QueueRow({ appraisal }: { appraisal: AppraisalSummary }): ReactNode {
+function QueueRow({ appraisal, now }: QueueItemProps): ReactNode {
   const { t } = useTranslation('review');
-  const { waitText, isLongWait, isResubmission, isOverdue } = useQueueFacts(appraisal);
+  const { waitText, isLongWait, isResubmission, isOverdue } = useQueueFacts(appraisal, now);
   return (
     <AppraisalRow appraisal={appraisal} detail={appraisal.appraiserName}>
       <Badge tone={isLongWait ? 'warning' : 'neutral'} icon="hourglass" label={waitText} />
@@ -70,12 +75,14 @@ function QueueRow({ appraisal }: { appraisal: AppraisalSummary }): ReactNode {
 
 interface ReviewQueueProps {
   appraisals: AppraisalSummary[];
+  now: Date;
   remainingCount: number;
   onShowMore: () => void;
 }
 
 export function ReviewQueue({
   appraisals,
+  now,
   remainingCount,
   onShowMore,
 }: ReviewQueueProps): ReactNode {
@@ -84,7 +91,7 @@ export function ReviewQueue({
   return (
     <SectionCard title={t('home.queue')} icon="list" layout="rows">
       {appraisals.map((appraisal) => (
-        <QueueRow key={appraisal.id} appraisal={appraisal} />
+        <QueueRow key={appraisal.id} appraisal={appraisal} now={now} />
       ))}
       {remainingCount > 0 && (
         <Button

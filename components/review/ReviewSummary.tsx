@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionCard } from '@/components/ui/SectionCard';
 import type { AppraisalWorkspace } from '@/lib/database/appraisals';
@@ -24,9 +25,18 @@ export function ReviewSummary(props: ReviewSummaryProps): ReactNode {
   const { t } = useTranslation('review');
   const { workspace, valueText, findings, onOpenEvidence } = props;
   const diff = getResubmissionDiff(workspace.appraisal, workspace.template);
+  const submission = workspace.appraisal.stageEvents.at(-1);
   return (
     <>
       <ValuePanel {...valueText} />
+      {submission?.comment && (
+        <Banner
+          tone="neutral"
+          icon="chatbubble"
+          title={t('summary.note', { name: submission.byUserName })}
+          message={submission.comment}
+        />
+      )}
       <SectionCard title={t('summary.checks')} icon="shield-checkmark" layout="rows">
         {findings.map(({ icon, title, detail, evidence }) => (
           <ListRow

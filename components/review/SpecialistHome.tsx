@@ -11,6 +11,7 @@ import { STATUS_APPEARANCE, SYNC_APPEARANCE } from '@/constants/statusAppearance
 import { useSession } from '@/context/SessionContext';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useNow } from '@/hooks/useNow';
 import { readReviewOverview, type ReviewOverview } from '@/lib/review/reviewQueue';
 import type { AppraisalStatus } from '@domain/appraisal';
 import { PAGE_SIZE } from '@domain/limits';
@@ -45,6 +46,7 @@ function Overview(props: { overview: ReviewOverview; onShowMore: () => void }): 
   const { t } = useTranslation('review');
   const { describeErrorCode } = useErrorText();
   const router = useRouter();
+  const now = useNow();
   const { queue, queueCount, returnedCount, approvedCount, decisions, rejection } = props.overview;
   const [nextAppraisal, ...laterAppraisals] = queue;
 
@@ -68,7 +70,7 @@ function Overview(props: { overview: ReviewOverview; onShowMore: () => void }): 
         />
       )}
       {nextAppraisal ? (
-        <NextReviewCard appraisal={nextAppraisal} />
+        <NextReviewCard appraisal={nextAppraisal} now={now} />
       ) : (
         <Card>
           <EmptyState
@@ -90,6 +92,7 @@ function Overview(props: { overview: ReviewOverview; onShowMore: () => void }): 
       {laterAppraisals.length > 0 && (
         <ReviewQueue
           appraisals={laterAppraisals}
+          now={now}
           remainingCount={queueCount - queue.length}
           onShowMore={props.onShowMore}
         />

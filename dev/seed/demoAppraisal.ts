@@ -64,3 +64,8 @@ export async function uploadDemoFile(
   );
   return fields.entityId;
 }
+
+/** A few appraisals get a manual pin, gallery photos and a differing area, for the review warnings. */
+export function hasReviewFindings(variant: number): boolean {
+  return variant % 11 === 5;
+}

@@ -7,7 +7,7 @@ import type { Edit } from '../../server/src/domain/change';
 import { findSemanticField } from '../../server/src/domain/forms/template';
 import { getMinimumPhotoCount } from '../../server/src/domain/submitRequirements';
 import { buildCompleteFormData } from '../../server/test/support/formData';
-import { pushEdits, type DemoAppraisal } from './demoAppraisal';
+import { hasReviewFindings, pushEdits, type DemoAppraisal } from './demoAppraisal';
 import type { SampleDocumentType } from './documents/createSamplePdf';
 import { uploadDocuments } from './documents/uploadDocuments';
 import { selectCyclic } from './drawings/svg';
@@ -66,7 +66,7 @@ function buildFormData(
 }
 
 function buildLocationEdit({ record, lat, lng, variant }: DemoAppraisal, at: Date): Edit {
-  const isManual = variant % 11 === 5;
+  const isManual = hasReviewFindings(variant);
   return {
     entity: 'location',
     op: 'upsert',

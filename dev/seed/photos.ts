@@ -1,7 +1,7 @@
 import type { PhotoCategory, PropertyType } from '../../server/src/domain/appraisal';
 import type { Edit } from '../../server/src/domain/change';
 import { renderJpeg } from '../../server/test/support/sampleFiles';
-import { uploadDemoFile, type DemoAppraisal } from './demoAppraisal';
+import { hasReviewFindings, uploadDemoFile, type DemoAppraisal } from './demoAppraisal';
 import { drawPhotoSvg } from './drawings';
 import { PHOTO_HEIGHT, PHOTO_WIDTH } from './drawings/svg';
 
@@ -78,7 +78,7 @@ export function uploadPhotos(
           takenAt: new Date(takenAt.getTime() + index * 3 * 60_000).toISOString(),
           lat: demo.lat,
           lng: demo.lng,
-          origin: 'camera',
+          origin: hasReviewFindings(demo.variant) && index % 3 === 2 ? 'gallery' : 'camera',
         },
       };
     }),

@@ -5,7 +5,7 @@ import type { AppraisalDocument, FormValues } from '../../server/src/domain/appr
 import type { Edit, TransitionAction } from '../../server/src/domain/change';
 import { findSemanticField } from '../../server/src/domain/forms/template';
 import type { Scenario } from './assignments';
-import { pushEdits, type DemoAppraisal } from './demoAppraisal';
+import { hasReviewFindings, pushEdits, type DemoAppraisal } from './demoAppraisal';
 import { uploadDocuments } from './documents/uploadDocuments';
 import {
   buildFormEdit,
@@ -113,7 +113,11 @@ export async function runScenario(
     return runReturnScenario(demo, timeline, scenario === 'resubmitted');
   }
 
-  await pushEdits(demo, demo.appraiser, timeline.submit, [buildTransition(demo, 'submit')]);
+  const hasAreaMismatch = scenario === 'in_review' && hasReviewFindings(demo.variant);
+  await pushEdits(demo, demo.appraiser, timeline.submit, [
+    ...(hasAreaMismatch ? [buildFormEdit(demo, getDeedAreaValues(demo, 30), timeline.submit)] : []),
+    buildTransition(demo, 'submit'),
+  ]);
   const reviews = demo.record.documents.map((document) => buildReview(demo, document));
   if (scenario === 'in_review') {
     return pushEdits(

@@ -34,6 +34,7 @@ export default {
     documentsUnreviewed_other: '{{count}} not reviewed',
     documentsFlagged_one: '{{count}} flagged',
     documentsFlagged_other: '{{count}} flagged',
+    note: 'Note from {{name}}',
     checks: 'Checks',
     warningCount_one: '{{count}} warning',
     warningCount_other: '{{count}} warnings',

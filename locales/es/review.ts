@@ -32,6 +32,7 @@ export default {
     documentsUnreviewed_other: '{{count}} sin revisar',
     documentsFlagged_one: '{{count}} con observación',
     documentsFlagged_other: '{{count}} con observaciones',
+    note: 'Nota de {{name}}',
     checks: 'Controles',
     warningCount_one: '{{count}} alerta',
     warningCount_other: '{{count}} alertas',

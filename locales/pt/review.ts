@@ -34,6 +34,7 @@ export default {
     documentsUnreviewed_other: '{{count}} sem revisão',
     documentsFlagged_one: '{{count}} com ressalva',
     documentsFlagged_other: '{{count}} com ressalvas',
+    note: 'Nota de {{name}}',
     checks: 'Verificações',
     warningCount_one: '{{count}} alerta',
     warningCount_other: '{{count}} alertas',

@@ -9,6 +9,7 @@ it.each([
   ['bank', '/appraisals/:id?tab=form', 'Form'],
   ['bank', '/schedule', 'Schedule'],
   ['bank', '/appraisals?status=all', 'Appraisals'],
+  ['bank', '/visits/edit?appraisalId=:id', 'Save visit'],
   ['specialist', '/tracking/:id', 'Progress'],
   ['specialist', '/overview', 'In progress by stage'],
 ] as const)('sends the %s role Home from %s', async (role, route, foreignText) => {
