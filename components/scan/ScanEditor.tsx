@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { DocumentTypeChips } from '@/components/documents/DocumentTypeChips';
 import { AppText } from '@/components/ui/AppText';
@@ -14,7 +15,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { SPACING } from '@/constants/spacing';
 import { useFormatter } from '@/context/LocaleContext';
@@ -45,6 +45,7 @@ export function ScanEditor({
   const typeName = useDocumentTypeName(appraisal.countryCode)(draft.docType);
   const actions = useScanActions(draft);
   const [openSheet, setOpenSheet] = useState<'split' | 'discard' | null>(null);
+  const scrollableRef = useAnimatedRef<Animated.ScrollView>();
   const { pages } = draft;
   const size = formatFileSize(estimateScanBytes(pages));
   const partCount = splitScanPages(pages).length;
@@ -74,7 +75,7 @@ export function ScanEditor({
           />
         )}
       </Header>
-      <ScrollContent>
+      <Animated.ScrollView ref={scrollableRef} contentContainerStyle={styles.content}>
         {!isEditable && <Banner tone="warning" icon="lock-closed" message={t('scan.locked')} />}
         {actions.isCameraDenied && (
           <Banner
@@ -102,7 +103,7 @@ export function ScanEditor({
             icon="copy"
             accessory={size}
           >
-            <ScanPages pages={pages} actions={actions} />
+            <ScanPages scrollableRef={scrollableRef} pages={pages} actions={actions} />
             <AppText variant="meta" color="secondaryText">
               {t('scan.hint')}
             </AppText>
@@ -116,7 +117,7 @@ export function ScanEditor({
             onPress={() => void actions.capture('gallery')}
           />
         )}
-      </ScrollContent>
+      </Animated.ScrollView>
       {isEditable && (
         <BottomBar>
           <Button
@@ -161,4 +162,7 @@ export function ScanEditor({
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1, paddingHorizontal: SPACING.sm } });
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg },
+  button: { flex: 1, paddingHorizontal: SPACING.sm },
+});

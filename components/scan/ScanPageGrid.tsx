@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
+import Sortable, { type SortableGridProps } from 'react-native-sortables';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,14 +11,28 @@ import type { ScanPage } from '@/lib/documents/scanDraft';
 
 import { ScanPageImage } from './ScanPageImage';
 
-interface ScanPageGridProps {
+export interface ScanPageGridProps {
+  /** The list that scrolls when a page is dragged to its edge. */
+  scrollableRef: SortableGridProps<ScanPage>['scrollableRef'];
   pages: ScanPage[];
   onSelect: (page: ScanPage) => void;
   onMove: (pageId: string, targetIndex: number) => void;
 }
 
-export function ScanPageGrid({ pages, onSelect, onMove }: ScanPageGridProps): ReactNode {
+export function ScanPageGrid({
+  scrollableRef,
+  pages,
+  onSelect,
+  onMove,
+}: ScanPageGridProps): ReactNode {
   const { t } = useTranslation('documents');
+  const isDragging = useRef(false);
+
+  // A mouse also reports the release that ends a drag as a press.
+  function selectPage(page: ScanPage): void {
+    if (!isDragging.current) onSelect(page);
+  }
+
   return (
     <Sortable.Grid
       columns={3}
@@ -26,11 +40,14 @@ export function ScanPageGrid({ pages, onSelect, onMove }: ScanPageGridProps): Re
       columnGap={SPACING.sm}
       data={pages}
       keyExtractor={(page) => page.id}
+      scrollableRef={scrollableRef}
+      onDragStart={() => void (isDragging.current = true)}
+      onActiveItemDropped={() => void (isDragging.current = false)}
       onDragEnd={({ key, toIndex }) => onMove(key, toIndex)}
       renderItem={({ item: page, index }) => (
         <Touchable
           aria-label={t('scan.page', { number: index + 1 })}
-          onPress={() => onSelect(page)}
+          onPress={() => selectPage(page)}
         >
           <ScanPageImage page={page} />
           <View style={styles.number}>

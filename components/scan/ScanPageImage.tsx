@@ -22,6 +22,10 @@ export function ScanPageImage({ page, height }: { page: ScanPage; height?: numbe
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  image: { borderRadius: RADII.tile, backgroundColor: colors.insetBackground },
+  image: {
+    pointerEvents: 'none',
+    borderRadius: RADII.tile,
+    backgroundColor: colors.insetBackground,
+  },
   portrait: { aspectRatio: 3 / 4 },
 }));

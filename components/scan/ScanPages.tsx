@@ -6,17 +6,15 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { ScanActions } from '@/hooks/useScanActions';
 import { movePage, type ScanPage } from '@/lib/documents/scanDraft';
 
-import { ScanPageGrid } from './ScanPageGrid';
+import { ScanPageGrid, type ScanPageGridProps } from './ScanPageGrid';
 import { ScanPageImage } from './ScanPageImage';
 
-/** The grid of pages, and the sheet that shows one page large with what can be done to it. */
-export function ScanPages({
-  pages,
-  actions,
-}: {
-  pages: ScanPage[];
+interface ScanPagesProps extends Pick<ScanPageGridProps, 'pages' | 'scrollableRef'> {
   actions: ScanActions;
-}): ReactNode {
+}
+
+/** The grid of pages, and the sheet that shows one page large with what can be done to it. */
+export function ScanPages({ pages, scrollableRef, actions }: ScanPagesProps): ReactNode {
   const { t } = useTranslation('documents');
   const windowHeight = useWindowDimensions().height;
   const [selection, setSelection] = useState<{
@@ -64,6 +62,7 @@ export function ScanPages({
   return (
     <>
       <ScanPageGrid
+        scrollableRef={scrollableRef}
         pages={pages}
         onSelect={(page) => setSelection({ page, index: pages.indexOf(page), isVisible: true })}
         onMove={moveToIndex}
