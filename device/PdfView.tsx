@@ -7,7 +7,7 @@ import type { PdfViewProps } from '@/lib/services';
 export function PdfView({
   uri,
   password,
-  page,
+  scale,
   onLoad,
   onPageChange,
   onError,
@@ -18,7 +18,7 @@ export function PdfView({
       key={password}
       source={{ uri }}
       password={password}
-      page={page}
+      scale={scale}
       trustAllCerts={false}
       maxScale={5}
       onLoadComplete={(pageCount) => onLoad(pageCount)}

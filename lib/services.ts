@@ -212,8 +212,8 @@ export interface PdfViewProps {
   /** A local file, from FileStore.getUri. */
   uri: string;
   password?: string;
-  /** One-based page to scroll to whenever the value changes. */
-  page?: number;
+  /** 1 fits the page's width. Applied whenever the value changes; a pinch also zooms. */
+  scale: number;
   onLoad: (pageCount: number) => void;
   onPageChange: (page: number) => void;
   /** A wrong password is also reported as password_required. */

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
@@ -8,6 +8,9 @@ import { SPACING } from '@/constants/spacing';
 import { useServices } from '@/context/ServicesContext';
 import type { DocumentReviewStatus } from '@domain/appraisal';
 import { MAX_NOTE_LENGTH } from '@domain/limits';
+
+// Below this width the two buttons fit one row only at the compact size.
+const COMPACT_WINDOW_WIDTH = 360;
 
 interface ReviewFormProps {
   note: string;
@@ -25,6 +28,7 @@ export function ReviewForm({
   const { t } = useTranslation('documents');
   const { haptics } = useServices();
   const [wasFlagRefused, setWasFlagRefused] = useState(false);
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
   const isNoteEmpty = note.trim() === '';
 
   function flagDocument(): void {
@@ -49,6 +53,7 @@ export function ReviewForm({
         <Button
           label={t('review.flag')}
           icon="flag"
+          isCompact={isCompact}
           variant="outline"
           onPress={flagDocument}
           style={styles.flagButton}
@@ -56,6 +61,7 @@ export function ReviewForm({
         <Button
           label={hasNextDocument ? t('review.acceptAndNext') : t('review.accept')}
           icon="checkmark"
+          isCompact={isCompact}
           onPress={() => onSubmit('reviewed')}
           style={styles.acceptButton}
         />

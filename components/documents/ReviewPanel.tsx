@@ -88,7 +88,12 @@ export function ReviewPanel({ workspace, document, review }: ReviewPanelProps): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  panel: { maxHeight: '62%', backgroundColor: colors.surfaceBackground },
+  panel: {
+    maxHeight: '62%',
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surfaceBackground,
+  },
   header: {
     minHeight: MIN_TOUCH_SIZE + SPACING.sm,
     flexDirection: 'row',

@@ -1,13 +1,14 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
+import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import { IconButton } from '@/components/ui/IconButton';
 
 import { CorruptFileMessage } from './ViewerMessage';
 import { ViewerStage } from './ViewerStage';
+import { ZoomButton } from './ZoomButton';
 
 const MAX_ZOOM_SCALE = 6;
 
@@ -23,23 +24,34 @@ export function ImageViewer({ uri, accessibilityLabel }: ImageViewerProps): Reac
   const [aspectRatio, setAspectRatio] = useState(1);
   const [rotationDegrees, setRotationDegrees] = useState(0);
   const [isCorrupt, setIsCorrupt] = useState(false);
+  const [scale, setScale] = useState(1);
+  const zoomRef = useRef<ResumableZoomRefType>(null);
+
+  function zoomImage(nextScale: number): void {
+    setScale(nextScale);
+    zoomRef.current?.zoom(nextScale);
+  }
+
+  function rotateImage(): void {
+    setScale(1);
+    setRotationDegrees((rotationDegrees + 90) % 360);
+  }
 
   if (isCorrupt) return <CorruptFileMessage />;
 
   const isSideways = rotationDegrees % 180 !== 0;
   const frameSize = fitContainer(isSideways ? 1 / aspectRatio : aspectRatio, stageSize);
   const imageSize = isSideways ? { width: frameSize.height, height: frameSize.width } : frameSize;
-  const rotateButton = (
-    <IconButton
-      icon="refresh"
-      label={t('viewer.rotate')}
-      onPress={() => setRotationDegrees((rotationDegrees + 90) % 360)}
-    />
+  const buttons = (
+    <>
+      <IconButton icon="refresh" label={t('viewer.rotate')} onPress={rotateImage} />
+      <ZoomButton scale={scale} onChange={zoomImage} />
+    </>
   );
   return (
-    <ViewerStage overlay={rotateButton}>
+    <ViewerStage buttons={buttons}>
       <View style={styles.fill} onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}>
-        <ResumableZoom key={rotationDegrees} maxScale={MAX_ZOOM_SCALE} extendGestures>
+        <ResumableZoom ref={zoomRef} key={rotationDegrees} maxScale={MAX_ZOOM_SCALE} extendGestures>
           <View style={[styles.frame, frameSize]}>
             <Image
               source={{ uri }}

@@ -30,7 +30,15 @@ async function renderPage(
 }
 
 /** Renders when it first scrolls into view. */
-function PdfPage({ pdf, pageNumber }: { pdf: PDFDocumentProxy; pageNumber: number }): ReactNode {
+function PdfPage({
+  pdf,
+  pageNumber,
+  scale,
+}: {
+  pdf: PDFDocumentProxy;
+  pageNumber: number;
+  scale: number;
+}): ReactNode {
   const canvasRef = useRef<HTMLCanvasElement>(null);
 
   useEffect(() => {
@@ -50,7 +58,7 @@ function PdfPage({ pdf, pageNumber }: { pdf: PDFDocumentProxy; pageNumber: numbe
       ref={canvasRef}
       width={85}
       height={110}
-      style={{ display: 'block', width: '100%', marginBottom: 12, background: 'white' }}
+      style={{ display: 'block', width: `${scale * 100}%`, marginBottom: 12, background: 'white' }}
     />
   );
 }
@@ -58,12 +66,11 @@ function PdfPage({ pdf, pageNumber }: { pdf: PDFDocumentProxy; pageNumber: numbe
 export function PdfView({
   uri,
   password,
-  page,
+  scale,
   onLoad,
   onPageChange,
   onError,
 }: PdfViewProps): ReactNode {
-  const container = useRef<HTMLDivElement>(null);
   const [pdf, setPdf] = useState<PDFDocumentProxy | null>(null);
 
   const handleLoad = useEffectEvent((loadedPdf: PDFDocumentProxy) => {
@@ -87,26 +94,22 @@ export function PdfView({
 
   useEffect(() => () => void pdf?.destroy(), [pdf]);
 
-  useEffect(() => {
-    if (page) container.current?.children[page - 1]?.scrollIntoView({ block: 'nearest' });
-  }, [page, pdf]);
-
   function reportPage({ currentTarget }: UIEvent<HTMLDivElement>): void {
     const scrolledFraction =
-      currentTarget.scrollTop / (currentTarget.scrollHeight - currentTarget.clientHeight);
+      currentTarget.scrollTop /
+      Math.max(currentTarget.scrollHeight - currentTarget.clientHeight, 1);
     onPageChange(1 + Math.round(scrolledFraction * (currentTarget.children.length - 1)));
   }
 
   return (
     <div
-      ref={container}
       tabIndex={0}
       onScroll={reportPage}
-      style={{ position: 'absolute', inset: 0, overflowY: 'auto', padding: 12 }}
+      style={{ position: 'absolute', inset: 0, overflow: 'auto', padding: 12 }}
     >
       {pdf &&
         Array.from({ length: pdf.numPages }, (_, index) => (
-          <PdfPage key={`${uri} ${index}`} pdf={pdf} pageNumber={index + 1} />
+          <PdfPage key={`${uri} ${index}`} pdf={pdf} pageNumber={index + 1} scale={scale} />
         ))}
     </div>
   );

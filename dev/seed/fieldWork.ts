@@ -4,6 +4,7 @@ import { addMinutes, format } from 'date-fns';
 
 import type { FormValues, VisitStatus } from '../../server/src/domain/appraisal';
 import type { Edit } from '../../server/src/domain/change';
+import { readText } from '../../server/src/domain/forms/formValues';
 import { findSemanticField } from '../../server/src/domain/forms/template';
 import { getMinimumPhotoCount } from '../../server/src/domain/submitRequirements';
 import { buildCompleteFormData } from '../../server/test/support/formData';
@@ -57,6 +58,14 @@ function buildFormData(
   const isHome = record.propertyType === 'house' || record.propertyType === 'apartment';
   const ownerField = findSemanticField(template, 'ownerName');
   if (ownerField && isHome) formData[ownerField.key] = record.clientName;
+  const registryField = findSemanticField(template, 'registryNumber');
+  if (registryField) {
+    const sampleNumber = readText(formData[registryField.key]);
+    formData[registryField.key] = sampleNumber.replace(
+      /\d{4,}/,
+      (digits) => digits.slice(0, -3) + (137 + variant * 17),
+    );
+  }
   if ('neighborhood' in formData) formData.neighborhood = neighborhood;
   for (const semanticType of ['valuationDate', 'exchangeRateDate'] as const) {
     const dateField = findSemanticField(template, semanticType);

@@ -25,7 +25,7 @@ describe('PdfView', () => {
     ['unreadable', 'Load pdf failed. path=/1.pdf'],
   ])('reports %s when the library says "%s"', (expectedCode, message) => {
     const onError = jest.fn();
-    render(<PdfView uri="file:///1.pdf" onError={onError} />);
+    render(<PdfView uri="file:///1.pdf" scale={1} onError={onError} />);
 
     screen.root.props.onError(new Error(message));
 
@@ -33,7 +33,7 @@ describe('PdfView', () => {
   });
 
   it('does not trust every certificate', () => {
-    render(<PdfView uri="file:///1.pdf" />);
+    render(<PdfView uri="file:///1.pdf" scale={1} />);
 
     expect(screen.root).toHaveProp('trustAllCerts', false);
   });
