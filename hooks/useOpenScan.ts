@@ -16,6 +16,6 @@ export function useOpenScan(appraisalId: string): (target: AttachTarget) => Prom
       pages.length > 0 ? {} : { docType, replacedDocumentId },
     );
     if (await reportAction(update))
-      router.push({ pathname: '/documents/scan', params: { appraisalId } });
+      router.navigate({ pathname: '/documents/scan', params: { appraisalId } });
   };
 }

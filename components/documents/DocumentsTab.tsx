@@ -50,7 +50,7 @@ export function DocumentsTab({ workspace }: { workspace: AppraisalWorkspace }): 
   const chooseSource = (target: AttachTarget): void => setSource({ target, isVisible: true });
 
   function openDocument({ id }: AppraisalDocument): void {
-    router.push({ pathname: '/documents/[id]', params: { id, appraisalId: appraisal.id } });
+    router.navigate({ pathname: '/documents/[id]', params: { id, appraisalId: appraisal.id } });
   }
 
   return (

@@ -47,6 +47,7 @@ export function ScanEditor({
   const [openSheet, setOpenSheet] = useState<'split' | 'discard' | null>(null);
   const scrollableRef = useAnimatedRef<Animated.ScrollView>();
   const { pages } = draft;
+  const replacedDocument = appraisal.documents.find(({ id }) => id === draft.replacedDocumentId);
   const size = formatFileSize(estimateScanBytes(pages));
   const partCount = splitScanPages(pages).length;
 
@@ -57,7 +58,11 @@ export function ScanEditor({
 
   async function closeAfter(action: Promise<boolean>): Promise<void> {
     setOpenSheet(null);
-    if (await action) router.back();
+    if (!(await action)) return;
+    router.dismissTo({
+      pathname: '/appraisals/[id]',
+      params: { id: appraisal.id, tab: 'documents' },
+    });
   }
 
   function savePdf(): void {
@@ -77,6 +82,13 @@ export function ScanEditor({
       </Header>
       <Animated.ScrollView ref={scrollableRef} contentContainerStyle={styles.content}>
         {!isEditable && <Banner tone="warning" icon="lock-closed" message={t('scan.locked')} />}
+        {replacedDocument && (
+          <Banner
+            tone="info"
+            icon="swap-horizontal"
+            message={t('scan.replaces', { fileName: replacedDocument.fileName })}
+          />
+        )}
         {actions.isCameraDenied && (
           <Banner
             tone="warning"

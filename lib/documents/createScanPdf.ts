@@ -4,7 +4,6 @@ const A4_LONG_EDGE_POINTS = 842;
 
 /** Returns a PDF with one page per JPEG, in the image's proportions. JPEGs are not re-encoded. */
 export async function createScanPdf(jpegs: Uint8Array[]): Promise<Uint8Array> {
-  // Without timestamps, the same pages give the same bytes, so a repeated save shows as a duplicate.
   const pdf = await PDFDocument.create({ updateMetadata: false });
   for (const jpeg of jpegs) {
     const image = await pdf.embedJpg(jpeg);

@@ -123,6 +123,7 @@ export default {
     moveLater: 'Move later',
     remove: 'Remove page',
     save: 'Save PDF',
+    replaces: 'Saving replaces “{{fileName}}”.',
     draftTitle: 'Unsaved scan',
     resume: 'Continue',
     discardTitle: 'Discard this scan?',

@@ -128,6 +128,7 @@ export default {
     moveLater: 'Mover después',
     remove: 'Quitar la hoja',
     save: 'Guardar PDF',
+    replaces: 'Al guardar, reemplaza a «{{fileName}}».',
     draftTitle: 'Escaneo sin guardar',
     resume: 'Continuar',
     discardTitle: '¿Descartar el escaneo?',

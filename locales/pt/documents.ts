@@ -130,6 +130,7 @@ export default {
     moveLater: 'Mover para depois',
     remove: 'Remover a folha',
     save: 'Salvar PDF',
+    replaces: 'Ao salvar, substitui “{{fileName}}”.',
     draftTitle: 'Digitalização não salva',
     resume: 'Continuar',
     discardTitle: 'Descartar a digitalização?',

@@ -10,6 +10,9 @@ import { createFakeDeviceServices } from './fakes/deviceServices';
 import { createPhone, openTestSession, registerCleanUp } from './testBackend';
 import type { TestPhone } from './testPhone';
 
+// expo-router/testing-library installs Reanimated's mock, which lacks what sortable grids call.
+jest.dontMock('react-native-reanimated');
+
 // Waits end as soon as their condition holds; the limit only has to outlast a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -5,8 +5,8 @@ import { ApiError } from '../http/errors';
 import type { ReadableFile } from './queries';
 
 const THUMBNAIL_EDGE_PIXELS = 480;
-// A small PNG can declare gigapixels. The limit covers an A0 plan scanned at 300 dpi.
-const MAX_INPUT_PIXELS = 150_000_000;
+// A small PNG can declare gigapixels. The limit covers a 64 MP camera and an A1 plan at 300 dpi.
+const MAX_INPUT_PIXELS = 72_000_000;
 
 async function createThumbnail(imageBytes: Buffer): Promise<Buffer> {
   try {
