@@ -48,7 +48,7 @@ const GENERAL_VOCABULARY = {
   RegistryNumber: 'Número de registro',
 };
 
-type Vocabulary = typeof GENERAL_VOCABULARY;
+export type Vocabulary = typeof GENERAL_VOCABULARY;
 
 const TASACION_TERMS = { ...FEMININE_APPRAISAL, appraiser: 'tasador', Appraiser: 'Tasador' };
 
