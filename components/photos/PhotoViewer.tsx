@@ -55,7 +55,7 @@ export function PhotoViewer({ workspace, initialPhotoId }: PhotoViewerProps): Re
   }
 
   const pager = photos.length > 1 && (
-    <View style={styles.pager}>
+    <>
       <IconButton
         icon="chevron-back"
         label={t('viewer.previous')}
@@ -68,7 +68,7 @@ export function PhotoViewer({ workspace, initialPhotoId }: PhotoViewerProps): Re
         isDisabled={index === photos.length - 1}
         onPress={() => showPhoto(index + 1)}
       />
-    </View>
+    </>
   );
 
   return (
@@ -78,7 +78,7 @@ export function PhotoViewer({ workspace, initialPhotoId }: PhotoViewerProps): Re
           {t('viewer.position', { number: index + 1, total: photos.length })}
         </AppText>
       </Header>
-      <ViewerStage overlay={pager}>
+      <ViewerStage buttons={pager}>
         <View style={styles.stage} onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}>
           {stageSize.width > 0 && (
             <Gallery
@@ -107,10 +107,4 @@ export function PhotoViewer({ workspace, initialPhotoId }: PhotoViewerProps): Re
 
 const styles = StyleSheet.create({
   stage: { flex: 1 },
-  pager: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
 });
