@@ -19,7 +19,7 @@ export function useChangeDescription({
   template,
   context,
 }: QueueGroup): (change: Change) => ChangeDescription {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation(['sync', 'photos']);
   const { formatDateTime } = useFormatter();
   const { getFieldLabel, formatValue } = useFieldText(template, { ...context, formData: {} });
 
@@ -43,7 +43,7 @@ export function useChangeDescription({
           : {
               icon: 'camera',
               title: t('change.photo', {
-                category: change.payload.category,
+                category: t(`photos:category.${change.payload.category}`),
               }),
             };
       case 'photoDetails':
