@@ -22,7 +22,11 @@ async function pressButton(name: string | RegExp) {
 
 it('acceptance check 7: offline form edits and two photos sync when connectivity returns', async () => {
   const { appraiser, appraisal } = await fixtures.createScenario({ status: 'visited' });
-  const { setOnline } = await renderApp({ user: appraiser, isOnline: false, route: `/appraisals/${appraisal.id}` });
+  const { setOnline } = await renderApp({
+    user: appraiser,
+    isOnline: false,
+    route: `/appraisals/${appraisal.id}`,
+  });
   fireEvent.changeText(await screen.findByLabelText('Notes'), 'Corner lot');
   fireEvent.press(screen.getByRole('tab', { name: 'Photos' }));
   await pressButton('Take photo: Facade');
@@ -33,7 +37,10 @@ it('acceptance check 7: offline form edits and two photos sync when connectivity
   setOnline(true);
 
   await waitFor(() => expect(screen.getAllByLabelText(/Facade, photo .*Synced/)).toHaveLength(2));
-  expect(await fixtures.getAppraisal(appraisal.id)).toMatchObject({ formData: { notes: 'Corner lot' }, photos: [{}, {}] });
+  expect(await fixtures.getAppraisal(appraisal.id)).toMatchObject({
+    formData: { notes: 'Corner lot' },
+    photos: [{}, {}],
+  });
   act(() => router.push('/sync-status'));
   await screen.findByText('Nothing to send');
   expect(screen.getByLabelText('Pending: 0')).toBeOnTheScreen();
