@@ -29,8 +29,9 @@ export async function createTour({ page, backend, localeTag, inspect }: TourOpti
   await page.evaluate((value) => localStorage.setItem('language', value), language);
   await page.reload();
 
-  const waitUntilLoaded = () =>
-    expect(page.getByLabel(getText('loading')).filter({ visible: true })).toHaveCount(0);
+  // A list keeps the next page's skeleton below the fold.
+  const skeleton = page.getByLabel(getText('loading'), { exact: true }).filter({ visible: true });
+  const waitUntilLoaded = () => expect(skeleton.first()).not.toBeInViewport();
 
   return {
     page,

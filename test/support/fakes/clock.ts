@@ -1,12 +1,10 @@
-import type { Clock } from '@/lib/sync/clock';
-
 /** Timers fire only through `advance`; `wallOffsetMs` sets the wall clock without touching them. */
 export function createFakeClock() {
   const timers = new Set<{ dueMs: number; callback: () => void }>();
   let elapsedMs = 0;
   const clock = {
     wallOffsetMs: 0,
-    getTimeMs: () => Date.now() + clock.wallOffsetMs,
+    getTimeMs: (): number => Date.now() + clock.wallOffsetMs,
     schedule(callback: () => void, delayMs: number) {
       const timer = { dueMs: elapsedMs + delayMs, callback };
       timers.add(timer);
@@ -18,6 +16,6 @@ export function createFakeClock() {
         if (timer.dueMs <= elapsedMs && timers.delete(timer)) timer.callback();
       }
     },
-  } satisfies Clock & Record<string, unknown>;
+  };
   return clock;
 }
