@@ -31,7 +31,7 @@ export function AppraisalDetail({ workspace, tab }: AppraisalDetailProps): React
   const { appraisal } = workspace;
 
   function selectTab(nextTab: AppraisalTab): void {
-    router.setParams({ tab: nextTab, field: undefined, photoId: undefined });
+    router.setParams({ tab: nextTab, field: undefined, photoIds: undefined });
   }
 
   return (

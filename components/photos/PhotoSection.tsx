@@ -29,7 +29,7 @@ interface PhotoSectionProps {
   capture: PhotoCapture;
   /** Only these rows mount their images; the others keep their size. */
   nearbyRows: { first: number; last: number };
-  highlightedPhotoId: string | undefined;
+  highlightedPhotoIds: string[];
   scrollRef: AnimatedRef<Animated.ScrollView>;
 }
 
@@ -40,7 +40,7 @@ export function PhotoSection({
   category,
   capture,
   nearbyRows,
-  highlightedPhotoId,
+  highlightedPhotoIds,
   scrollRef,
 }: PhotoSectionProps): ReactNode {
   const { t } = useTranslation(['photos', 'common']);
@@ -73,7 +73,7 @@ export function PhotoSection({
               workspace={workspace}
               photo={item}
               categoryCount={photos.length}
-              isHighlighted={item.id === highlightedPhotoId}
+              isHighlighted={highlightedPhotoIds.includes(item.id)}
               onMove={movePhoto}
             />
           )}

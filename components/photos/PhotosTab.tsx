@@ -31,7 +31,7 @@ const OVERSCAN_HEIGHT = 400;
 export function PhotosTab({ workspace }: { workspace: AppraisalWorkspace }): ReactNode {
   const { t } = useTranslation('photos');
   const { appraisal, isEditable } = workspace;
-  const { photoId } = useLocalSearchParams<{ photoId?: string }>();
+  const linkedPhotoIds = useLocalSearchParams<{ photoIds?: string }>().photoIds?.split(',') ?? [];
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -40,7 +40,7 @@ export function PhotosTab({ workspace }: { workspace: AppraisalWorkspace }): Rea
   const [sectionOffsets, setSectionOffsets] = useState<Partial<Record<PhotoCategory, number>>>({});
   const rowHeight = calculateRowHeight(windowSize.width);
 
-  const linkedPhoto = appraisal.photos.find((photo) => photo.id === photoId);
+  const linkedPhoto = appraisal.photos.find((photo) => linkedPhotoIds.includes(photo.id));
   const linkedSectionOffset = linkedPhoto && sectionOffsets[linkedPhoto.category];
   const linkedOffset =
     linkedPhoto && linkedSectionOffset !== undefined
@@ -94,7 +94,7 @@ export function PhotosTab({ workspace }: { workspace: AppraisalWorkspace }): Rea
             category={category}
             capture={capture}
             nearbyRows={getNearbyRows(category)}
-            highlightedPhotoId={photoId}
+            highlightedPhotoIds={linkedPhotoIds}
             scrollRef={scrollRef}
           />
         </View>

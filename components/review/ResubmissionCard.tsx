@@ -77,7 +77,7 @@ export function ResubmissionCard({
           icon="images"
           title={t('changes.photos')}
           subtitle={photoText}
-          onPress={() => onOpenEvidence({ tab: 'photos', photoId: diff.photos.addedIds[0] })}
+          onPress={() => onOpenEvidence({ tab: 'photos', photoIds: diff.photos.addedIds.join() })}
         />
       )}
       {documentText !== '' && (

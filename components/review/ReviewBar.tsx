@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,7 +31,6 @@ export function ReviewBar({ workspace }: { workspace: AppraisalWorkspace }): Rea
   const valueText = useValueText(workspace);
   const sendDecision = useReviewDecision(appraisal);
   const [openSheet, setOpenSheet] = useState<'summary' | 'approve' | 'return' | null>(null);
-  const chosenEvidence = useRef<Evidence | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   function confirmDecision(decision: Decision): void {
@@ -41,16 +40,9 @@ export function ReviewBar({ workspace }: { workspace: AppraisalWorkspace }): Rea
     sendDecision(decision);
   }
 
-  function chooseEvidence(evidence: Evidence): void {
-    chosenEvidence.current = evidence;
+  function openEvidence(evidence: Evidence): void {
     closeSheet();
-  }
-
-  // A photo opens in a modal, which iOS presents only after the sheet is gone.
-  function openChosenEvidence(): void {
-    const evidence = chosenEvidence.current;
-    chosenEvidence.current = null;
-    if (evidence) router.setParams({ field: undefined, photoId: undefined, ...evidence });
+    router.setParams({ field: undefined, photoIds: undefined, ...evidence });
   }
 
   const isResubmission = appraisal.reviewRound > 1;
@@ -113,13 +105,12 @@ export function ReviewBar({ workspace }: { workspace: AppraisalWorkspace }): Rea
           )
         }
         onClose={closeSheet}
-        onDismissed={openChosenEvidence}
       >
         <ReviewSummary
           workspace={workspace}
           valueText={valueText}
           findings={findings}
-          onOpenEvidence={chooseEvidence}
+          onOpenEvidence={openEvidence}
         />
       </Sheet>
       <ApproveSheet

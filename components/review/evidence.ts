@@ -4,5 +4,6 @@ import type { AppraisalTab } from '@/components/appraisal/appraisalTabs';
 export interface Evidence {
   tab: AppraisalTab;
   field?: string;
-  photoId?: string;
+  /** Comma-separated. */
+  photoIds?: string;
 }

@@ -57,7 +57,7 @@ export function useReviewFindings({ appraisal, template }: AppraisalWorkspace): 
           icon: 'images',
           title: t('warning.photos_from_gallery', { count: warning.photoIds.length }),
           detail: t('warning.photos_from_gallery_detail'),
-          evidence: { tab: 'photos', photoId: warning.photoIds[0] },
+          evidence: { tab: 'photos', photoIds: warning.photoIds.join() },
         };
       case 'photos_far_from_pin':
         return {
@@ -66,7 +66,7 @@ export function useReviewFindings({ appraisal, template }: AppraisalWorkspace): 
           detail: t('warning.photos_far_from_pin_detail', {
             distance: formatDistance(warning.maxDistanceM),
           }),
-          evidence: { tab: 'photos', photoId: warning.photoIds[0] },
+          evidence: { tab: 'photos', photoIds: warning.photoIds.join() },
         };
       case 'area_mismatch':
         return {

@@ -17,7 +17,9 @@ export interface ReviewOverview {
 }
 
 const RECENT_DECISION_COUNT = 5;
-const IS_DECIDED = `summary_json ->> 'pendingAction' is not null`;
+// The first term spares reading the JSON of every appraisal in review.
+const IS_DECIDED = `id in (select appraisal_id from pending_changes)
+  and summary_json ->> 'pendingAction' is not null`;
 const IS_QUEUED = `status = 'in_review' and not (${IS_DECIDED})`;
 
 async function listSummaries(reader: Reader, clauses: string): Promise<LocalSummary[]> {
@@ -42,11 +44,13 @@ export async function readReviewOverview(
   );
   const getCount = (status: AppraisalStatus): number =>
     countRows.find((row) => row.status === status)?.count ?? 0;
-  const unsentDecisions = await listSummaries(reader, `status = 'in_review' and ${IS_DECIDED}`);
+  const unsentDecisions = await listSummaries(reader, IS_DECIDED);
   const decided = await listSummaries(
     reader,
-    `status in ('returned', 'approved', 'delivered')
-     order by status_changed_at desc limit ${RECENT_DECISION_COUNT}`,
+    `rowid in (select rowid from appraisal_summaries
+       where status in ('returned', 'approved', 'delivered')
+       order by status_changed_at desc limit ${RECENT_DECISION_COUNT})
+     order by status_changed_at desc`,
   );
   return {
     queue: await listReviewQueue(reader, queueLimit),

@@ -8,7 +8,7 @@ export default {
   language: 'Language',
   appearance: 'Appearance',
   preferences: 'Preferences',
-  theme: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  theme: { system: 'System', light: 'Light', dark: 'Dark' },
   signOut: 'Sign out',
   version: 'Lindero {{version}}',
   password: {

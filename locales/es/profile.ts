@@ -6,7 +6,7 @@ export default {
   language: 'Idioma',
   appearance: 'Apariencia',
   preferences: 'Preferencias',
-  theme: { system: 'Automática', light: 'Clara', dark: 'Oscura' },
+  theme: { system: 'Sistema', light: 'Clara', dark: 'Oscura' },
   signOut: 'Cerrar sesión',
   version: 'Lindero {{version}}',
   password: {

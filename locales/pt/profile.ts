@@ -8,7 +8,7 @@ export default {
   language: 'Idioma',
   appearance: 'Aparência',
   preferences: 'Preferências',
-  theme: { system: 'Automática', light: 'Clara', dark: 'Escura' },
+  theme: { system: 'Sistema', light: 'Clara', dark: 'Escura' },
   signOut: 'Sair',
   version: 'Lindero {{version}}',
   password: {
