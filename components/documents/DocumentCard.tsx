@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -26,6 +27,7 @@ interface DocumentCardProps {
   document: AppraisalDocument;
   onOpen: () => void;
   onShowOptions: () => void;
+  onReplace: () => void;
 }
 
 export function DocumentCard({
@@ -33,6 +35,7 @@ export function DocumentCard({
   document,
   onOpen,
   onShowOptions,
+  onReplace,
 }: DocumentCardProps): ReactNode {
   const { t } = useTranslation(['documents', 'common']);
   const { formatFileSize } = useFormatter();
@@ -99,6 +102,15 @@ export function DocumentCard({
         />
       )}
       {document.reviewNote !== null && <ReviewNote document={document} />}
+      {isEditable && document.flagged && (
+        <Button
+          label={t('edit.replace')}
+          icon="swap-horizontal"
+          variant="outline"
+          isCompact
+          onPress={onReplace}
+        />
+      )}
     </Card>
   );
 }

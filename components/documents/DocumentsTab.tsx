@@ -49,6 +49,10 @@ export function DocumentsTab({ workspace }: { workspace: AppraisalWorkspace }): 
   const missingTypes = listMissingDocumentTypes(appraisal, template);
   const chooseSource = (target: AttachTarget): void => setSource({ target, isVisible: true });
 
+  function replaceDocument({ id, docType }: AppraisalDocument): void {
+    chooseSource({ docType, replacedDocumentId: id });
+  }
+
   function openDocument({ id }: AppraisalDocument): void {
     router.navigate({ pathname: '/documents/[id]', params: { id, appraisalId: appraisal.id } });
   }
@@ -78,6 +82,7 @@ export function DocumentsTab({ workspace }: { workspace: AppraisalWorkspace }): 
           workspace={workspace}
           document={document}
           onOpen={() => openDocument(document)}
+          onReplace={() => replaceDocument(document)}
           onShowOptions={() => setOptions({ document, openCount: (options?.openCount ?? 0) + 1 })}
         />
       ))}
@@ -142,12 +147,7 @@ export function DocumentsTab({ workspace }: { workspace: AppraisalWorkspace }): 
           key={options.openCount}
           appraisal={appraisal}
           document={options.document}
-          onReplace={() =>
-            chooseSource({
-              docType: options.document.docType,
-              replacedDocumentId: options.document.id,
-            })
-          }
+          onReplace={() => replaceDocument(options.document)}
         />
       )}
     </ScrollContent>

@@ -18,7 +18,7 @@ export interface MediaReference {
   remoteKey: string | null;
 }
 
-export interface DownloadOptions {
+interface DownloadOptions {
   /** Stops the download before its next part; what has arrived is kept for a later call. */
   signal?: AbortSignal;
   /** From 0 to 1. */

@@ -11,7 +11,7 @@ import {
 } from './rooms';
 import { drawRect, drawSvg, PHOTO_HEIGHT, PHOTO_WIDTH } from './svg';
 
-export interface PhotoSubject {
+interface PhotoSubject {
   category: PhotoCategory;
   propertyType: PropertyType;
   /** Any non-negative integer; it selects the colors and the layout. */

@@ -7,7 +7,7 @@ import type { DocumentMimeType } from '../domain/appraisal';
 import type { Actor } from '../domain/user';
 
 export type MediaFile = typeof mediaFiles.$inferSelect;
-export type NewMediaFile = Pick<
+type NewMediaFile = Pick<
   MediaFile,
   'appraisalId' | 'entity' | 'entityId' | 'uploadedBy' | 'mimeType' | 'totalBytes' | 'updatedAt'
 >;

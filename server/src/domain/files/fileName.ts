@@ -19,10 +19,6 @@ const INVISIBLE_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu
 const RESERVED_PATH_CHARACTER_PATTERN = /[\\/:*?"<>|]/g;
 const DEFAULT_BASE_NAME = 'documento';
 
-export function getFileExtension(mimeType: DocumentMimeType): string {
-  return EXTENSIONS[mimeType];
-}
-
 export function removeFileExtension(fileName: string): string {
   return fileName.replace(KNOWN_EXTENSION_PATTERN, '');
 }

@@ -7,7 +7,7 @@ export type FileViolation =
   | { code: 'file_too_large'; sizeBytes: number; maxBytes: number }
   | { code: 'file_empty' | 'file_truncated' | 'unsupported_file_type' };
 
-export type FileInspection =
+type FileInspection =
   { mimeType: DocumentMimeType; violation: null } | { mimeType: null; violation: FileViolation };
 
 export function findSizeViolation(sizeBytes: number): FileViolation | null {
