@@ -24,7 +24,7 @@ export interface ImportProgress {
 
 export interface PhotoCapture {
   progress: ImportProgress | null;
-  /** Set after the camera permission was refused for that category. */
+  /** Set after the camera permission was refused for that category, and the gallery opened instead. */
   deniedCategory: PhotoCategory | null;
   startCapture: (category: PhotoCategory, origin: PhotoOrigin) => void;
 }
@@ -52,9 +52,9 @@ export function usePhotoCapture(appraisal: FullAppraisal): PhotoCapture {
       { appraisalId: appraisal.id, category, origin },
       { maxCount, onProgress: (counts) => setProgress({ category, ...counts }) },
     );
-    setDeniedCategory(result === 'denied' ? category : null);
-    if (result === 'denied') haptics.play('warning');
-    else if (result.unreadableCount > 0)
+    if (origin === 'camera') setDeniedCategory(result === 'denied' ? category : null);
+    if (result === 'denied') return runCapture(category, 'gallery');
+    if (result.unreadableCount > 0)
       showToast({ kind: 'error', message: t('unreadable', { count: result.unreadableCount }) });
     else if (result.addedCount > 0) haptics.play('success');
   }

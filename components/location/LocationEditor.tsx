@@ -7,16 +7,15 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SPACING } from '@/constants/spacing';
 import { useServices } from '@/context/ServicesContext';
-import { useSession } from '@/context/SessionContext';
 import { useShowToast } from '@/context/ToastContext';
 import { useLocationCapture } from '@/hooks/useLocationCapture';
+import { type TimedPinDraft, usePinDraft } from '@/hooks/usePinDraft';
 import { useSaveEdit } from '@/hooks/useSaveEdit';
 import {
   createManualDraft,
   createReadingDraft,
   createSavedDraft,
   movePin,
-  type PinDraft,
 } from '@/lib/location/pinDraft';
 import type { FullAppraisal } from '@domain/appraisal';
 import type { Coordinates } from '@domain/distance';
@@ -31,10 +30,9 @@ import { PinControls } from './PinControls';
 export function LocationEditor({ appraisal }: { appraisal: FullAppraisal }): ReactNode {
   const { t } = useTranslation(['location', 'common']);
   const { PinMap } = useServices();
-  const { serverClock } = useSession();
   const saveEdit = useSaveEdit();
   const showToast = useShowToast();
-  const [draft, setDraft] = useState<PinDraft | null>(null);
+  const [draft, setDraft] = usePinDraft(appraisal.id);
   const [isPlacing, setIsPlacing] = useState(false);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const capture = useLocationCapture((reading) => setDraft(createReadingDraft(reading)));
@@ -54,17 +52,14 @@ export function LocationEditor({ appraisal }: { appraisal: FullAppraisal }): Rea
     capture.clearProblem();
   }
 
-  async function confirmDraft({ fix, ...location }: PinDraft): Promise<void> {
-    const payload = { ...location, locationCapturedAt: serverClock.getInstant() };
-    if (
-      !(await saveEdit(appraisal.id, {
-        entity: 'location',
-        op: 'upsert',
-        entityId: appraisal.id,
-        payload,
-      }))
-    )
-      return;
+  async function confirmDraft({ fix, ...payload }: TimedPinDraft): Promise<void> {
+    const isSaved = await saveEdit(appraisal.id, {
+      entity: 'location',
+      op: 'upsert',
+      entityId: appraisal.id,
+      payload,
+    });
+    if (!isSaved) return;
     discardDraft();
     showToast({ message: t('saved') });
   }

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type Animated from 'react-native-reanimated';
-import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -13,40 +10,29 @@ import { SectionCard } from '@/components/ui/SectionCard';
 import { SPACING } from '@/constants/spacing';
 import { PHOTO_CATEGORY_ICONS } from '@/constants/statusAppearance';
 import { useServices } from '@/context/ServicesContext';
-import { useMovePhoto } from '@/hooks/useMovePhoto';
 import type { PhotoCapture } from '@/hooks/usePhotoCapture';
 import type { AppraisalWorkspace } from '@/lib/database/appraisals';
 import { listCategoryPhotos } from '@/lib/photos/photoOrder';
-import type { Photo, PhotoCategory } from '@domain/appraisal';
+import type { PhotoCategory } from '@domain/appraisal';
 
 import { CameraTile } from './CameraTile';
-import { COLUMN_COUNT, DRAG_DELAY_MS, TILE_GAP } from './gridLayout';
-import { PhotoTile } from './PhotoTile';
+import { PhotoGrid, type PhotoGridViewport } from './PhotoGrid';
 
-interface PhotoSectionProps {
+interface PhotoSectionProps extends PhotoGridViewport {
   workspace: AppraisalWorkspace;
   category: PhotoCategory;
   capture: PhotoCapture;
-  /** Only these rows mount their images; the others keep their size. */
-  nearbyRows: { first: number; last: number };
-  highlightedPhotoIds: string[];
-  scrollRef: AnimatedRef<Animated.ScrollView>;
 }
-
-type GridItem = Photo | 'camera';
 
 export function PhotoSection({
   workspace,
   category,
   capture,
-  nearbyRows,
-  highlightedPhotoIds,
-  scrollRef,
+  ...viewport
 }: PhotoSectionProps): ReactNode {
   const { t } = useTranslation(['photos', 'common']);
-  const { haptics, linking } = useServices();
+  const { linking } = useServices();
   const { appraisal, isEditable } = workspace;
-  const movePhoto = useMovePhoto(appraisal);
   const photos = listCategoryPhotos(appraisal, category);
   const title = t(`category.${category}`);
   const openGallery = (): void => capture.startCapture(category, 'gallery');
@@ -60,27 +46,6 @@ export function PhotoSection({
       onPress={() => capture.startCapture(category, 'camera')}
     />
   );
-
-  function renderItem({ item }: { item: GridItem }): ReactNode {
-    if (item === 'camera')
-      return <Sortable.Handle mode="fixed-order">{cameraTile}</Sortable.Handle>;
-    const rowIndex = Math.floor(item.order / COLUMN_COUNT);
-    return (
-      <Sortable.Handle>
-        <View style={styles.cell}>
-          {rowIndex >= nearbyRows.first && rowIndex <= nearbyRows.last && (
-            <PhotoTile
-              workspace={workspace}
-              photo={item}
-              categoryCount={photos.length}
-              isHighlighted={highlightedPhotoIds.includes(item.id)}
-              onMove={movePhoto}
-            />
-          )}
-        </View>
-      </Sortable.Handle>
-    );
-  }
 
   const accessory = (
     <View style={[styles.accessory, isEditable && styles.accessoryWithButton]}>
@@ -102,24 +67,7 @@ export function PhotoSection({
       {photos.length === 0 ? (
         cameraTile
       ) : (
-        <Sortable.Grid<GridItem>
-          data={isEditable ? [...photos, 'camera'] : photos}
-          keyExtractor={(item) => (item === 'camera' ? item : item.id)}
-          renderItem={renderItem}
-          columns={COLUMN_COUNT}
-          rowGap={TILE_GAP}
-          columnGap={TILE_GAP}
-          customHandle
-          sortEnabled={isEditable}
-          dragActivationDelay={DRAG_DELAY_MS}
-          overDrag="none"
-          scrollableRef={scrollRef}
-          onDragStart={() => haptics.play('selection')}
-          onDragEnd={({ fromIndex, toIndex }) => {
-            const photo = photos[fromIndex];
-            if (photo) movePhoto(photo, toIndex);
-          }}
-        />
+        <PhotoGrid workspace={workspace} photos={photos} cameraTile={cameraTile} {...viewport} />
       )}
       {capture.deniedCategory === category && (
         <Banner
@@ -147,7 +95,6 @@ export function PhotoSection({
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '100%', aspectRatio: 1 },
   accessory: { flexDirection: 'row', alignItems: 'center' },
   accessoryWithButton: { marginVertical: -SPACING.xs, marginRight: -SPACING.md },
 });

@@ -98,10 +98,16 @@ function VisitBlock({ block, top, onOpenDay }: VisitBlockProps): ReactNode {
   const { formatWeekdayDate, formatTime } = useFormatter();
   const [{ appraisal, startsAt, status }] = block.visits;
   const count = block.visits.length;
+  const plannedCount = block.visits.filter((visit) => visit.status === 'planned').length;
   const { tone, icon } =
-    count > 1 ? ({ tone: 'warning', icon: 'layers' } as const) : VISIT_APPEARANCE[status];
+    count > 1
+      ? ({ tone: plannedCount > 1 ? 'warning' : 'neutral', icon: 'layers' } as const)
+      : VISIT_APPEARANCE[status];
   const subject =
-    count > 1 ? t('visitCount', { count }) : `${appraisal.address}, ${t(`status.${status}`)}`;
+    count > 1
+      ? t('visitCount', { count })
+      : `${appraisal.clientName}, ${appraisal.address}, ${t(`status.${status}`)}`;
+  const words = (count > 1 ? subject : appraisal.clientName).split(' ');
   const height = block.endMinute - block.startMinute - 1;
 
   return (
@@ -119,14 +125,18 @@ function VisitBlock({ block, top, onOpenDay }: VisitBlockProps): ReactNode {
       ]}
     >
       <Icon name={icon} size={11} tone={tone} />
-      <AppText
-        variant="caption"
-        allowFontScaling={false}
-        numberOfLines={Math.floor(height / LINE_HEIGHT) - 1}
-        style={styles.blockText}
-      >
-        {count > 1 ? subject : appraisal.address}
-      </AppText>
+      {/* A column fits about six letters, so each word takes a line rather than breaking. */}
+      {words.slice(0, Math.floor(height / LINE_HEIGHT) - 1).map((word, index) => (
+        <AppText
+          key={index}
+          variant="caption"
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={styles.blockText}
+        >
+          {word}
+        </AppText>
+      ))}
     </Touchable>
   );
 }

@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useLocale } from '@/context/LocaleContext';
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 
+import { Button } from './Button';
 import type { FieldFrameProps } from './FieldFrame';
 import { PickerField } from './PickerField';
 
@@ -22,11 +24,17 @@ export function DateTimeField({
   onChange,
   ...fieldProps
 }: DateTimeFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const { colorScheme } = useTheme();
   const { formatter, dateLocaleTag } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const formatValue = mode === 'date' ? formatter.formatFullDate : formatter.formatTime;
+
+  function chooseToday(): void {
+    onChange(new Date());
+    setIsOpen(false);
+  }
 
   function togglePicker(): void {
     Keyboard.dismiss();
@@ -51,6 +59,10 @@ export function DateTimeField({
           onChange={onChange}
           onClose={() => setIsOpen(false)}
         />
+      )}
+      {/* An inline picker reports no change for the day it opens on, so that day needs a button. */}
+      {isOpen && value === null && (
+        <Button variant="tonal" isCompact label={t('today')} onPress={chooseToday} />
       )}
     </PickerField>
   );

@@ -125,9 +125,9 @@ async function startDevelopment(): Promise<void> {
   const commands = flags['preview-only'] ? [api, preview] : [api, preview, phone];
   const { result } = concurrently(commands, { killOthersOn: ['success', 'failure'] });
 
-  void Promise.all([`${API_URL}/health`, `${PREVIEW_URL}/status`].map(waitUntilReachable)).then(
-    () => printInstructions(phoneHost),
-  );
+  const readinessUrls = [`${API_URL}/health`, `${PREVIEW_URL}/status`];
+  if (!flags['preview-only']) readinessUrls.push(`http://localhost:${METRO_PORT}/status`);
+  void Promise.all(readinessUrls.map(waitUntilReachable)).then(() => printInstructions(phoneHost));
   process.exit(
     await result.then(
       () => 0,

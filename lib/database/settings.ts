@@ -7,7 +7,8 @@ type SettingKey =
   | 'inboxState'
   | 'bankFigures'
   | `returnDraft:${string}`
-  | 'recentSearches';
+  | 'recentSearches'
+  | `pinDraft:${string}`;
 
 export async function readSetting(reader: Reader, key: SettingKey): Promise<string | null> {
   const row = await reader.getFirst<{ value: string }>('select value from settings where key = ?', [

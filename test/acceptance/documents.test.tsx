@@ -1,12 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createPdf, listStoredFiles } from '../documents/support';
+import { pressControl } from '../support/press';
 import { renderApp } from '../support/renderApp';
 import { fixtures } from '../support/testBackend';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openDocumentsTab(isOnline = true) {
   const { appraiser, appraisal } = await fixtures.createScenario({
@@ -24,8 +21,8 @@ async function openDocumentsTab(isOnline = true) {
   }
   async function attachDeed(name: string, bytes: Uint8Array) {
     choosePickerFile(name, bytes);
-    await pressButton('Attach Deed');
-    await pressButton(/Choose a file/);
+    await pressControl('Attach Deed');
+    await pressControl(/Choose a file/);
     await screen.findByText(name);
   }
   return { ...app, appraisal, choosePickerFile, attachDeed };
@@ -35,7 +32,7 @@ it('acceptance check 10: a 25 MB PDF is refused with the 20 MB limit and nothing
   const { phone, appraisal, choosePickerFile } = await openDocumentsTab();
   choosePickerFile('Escritura.pdf', createPdf(25 * 1024 * 1024));
 
-  await pressButton('File');
+  await pressControl('File');
 
   expect(await screen.findByText(/it is 25\sMB and the limit is 20\sMB/)).toBeOnTheScreen();
   expect(listStoredFiles(phone)).toEqual([]);
@@ -62,7 +59,7 @@ it('warns when the same file is attached twice', async () => {
   await attachDeed('deed.pdf', pdf);
   choosePickerFile('copy.pdf', pdf);
 
-  await pressButton('File');
+  await pressControl('File');
 
   expect(await screen.findByText('This is the same file as “deed.pdf”.')).toBeOnTheScreen();
 });
@@ -75,10 +72,10 @@ it('scans from the gallery when the camera is denied', async () => {
     createPickedImage(),
   ]);
 
-  await pressButton('Camera');
+  await pressControl('Camera');
   await screen.findByText('2 pages');
   await screen.findByRole('button', { name: 'Save PDF', disabled: false });
-  await pressButton('Save PDF');
+  await pressControl('Save PDF');
 
   expect(await screen.findByText(/^Deed \d{4}-.*\.pdf$/)).toBeOnTheScreen();
 });
@@ -87,7 +84,7 @@ describe('the viewer', () => {
   async function openDeed() {
     const app = await openDocumentsTab(false);
     await app.attachDeed('deed.pdf', createPdf());
-    await pressButton(/^Deed/);
+    await pressControl(/^Deed/);
     return { ...app, pdfView: await screen.findByTestId('pdf-view') };
   }
 
@@ -95,7 +92,7 @@ describe('the viewer', () => {
     fireEvent((await openDeed()).pdfView, 'error', 'password_required');
 
     fireEvent.changeText(await screen.findByLabelText('PDF password'), 'secret');
-    await pressButton('Open');
+    await pressControl('Open');
 
     expect(await screen.findByTestId('pdf-view')).toHaveProp('password', 'secret');
   });
@@ -119,7 +116,7 @@ describe('document review', () => {
       route: `/appraisals/${appraisal.id}?tab=documents`,
       isOnline: false,
     });
-    await pressButton(/^Deed/);
+    await pressControl(/^Deed/);
     await screen.findByText('Not available offline');
     return { ...app, appraisal, specialist };
   }
@@ -127,7 +124,7 @@ describe('document review', () => {
   it('asks for a note when a document is flagged without one', async () => {
     await openReviewOffline();
 
-    await pressButton('Flag');
+    await pressControl('Flag');
 
     expect(await screen.findByText('Write what must be corrected.')).toBeOnTheScreen();
   });
@@ -135,11 +132,11 @@ describe('document review', () => {
   it('moves to the next document and restores the note when a review is made and undone', async () => {
     await openReviewOffline();
     fireEvent.changeText(screen.getByLabelText('Review note'), 'Area matches');
-    await pressButton('Reviewed, next');
+    await pressControl('Reviewed, next');
     await screen.findByText('2 of 2');
 
-    await pressButton('Previous document');
-    await pressButton('Undo');
+    await pressControl('Previous document');
+    await pressControl('Undo');
 
     expect(await screen.findByDisplayValue('Area matches')).toBeOnTheScreen();
     expect(screen.getByText('0 of 2 reviewed')).toBeOnTheScreen();
@@ -148,7 +145,7 @@ describe('document review', () => {
   it('sends a flag when the connection returns', async () => {
     const { appraisal, specialist, setOnline } = await openReviewOffline();
     fireEvent.changeText(screen.getByLabelText('Review note'), 'Page 3 is missing');
-    await pressButton('Flag');
+    await pressControl('Flag');
     await screen.findByText('2 of 2');
 
     setOnline(true);
