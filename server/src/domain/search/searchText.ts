@@ -46,6 +46,7 @@ function listWordTerms(
     alternatives.push(...listEquivalentWords(`${previousToken.text} ${token.text}`, countryCode));
     if (followsApostrophe(token)) alternatives.push(previousToken.text + token.text);
   }
+  if (alternatives.length === 0) return [token.text];
 
   // Queries match by prefix, so "cr" adds nothing beside "cra".
   const terms = [...new Set([token.text, ...alternatives])];
