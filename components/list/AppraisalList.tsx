@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -10,8 +9,10 @@ import { useSession } from '@/context/SessionContext';
 import { useAppraisalList } from '@/hooks/useAppraisalList';
 import { useListFilters } from '@/hooks/useListFilters';
 import { useManualSync } from '@/hooks/useManualSync';
+import { useNow } from '@/hooks/useNow';
 import { useStatusCounts } from '@/hooks/useStatusCounts';
 import { sumCounts } from '@/lib/database/appraisalList';
+import { getToday } from '@/lib/format/calendarDays';
 import { buildCriteria, countSheetFilters, type ListFilters } from '@/lib/list/filters';
 import { addRecentSearch } from '@/lib/list/recentSearches';
 
@@ -41,7 +42,7 @@ export function AppraisalList({ variant, onOpen }: AppraisalListProps): ReactNod
   // Not tied to blur, which would remove a recent search while it is being pressed.
   const [areRecentSearchesOpen, setAreRecentSearchesOpen] = useState(false);
 
-  const today = format(new Date(), 'yyyy-MM-dd');
+  const today = getToday(useNow());
   const criteria = buildCriteria(filters, today);
   const list = useAppraisalList(criteria);
   const counts = useStatusCounts(criteria);

@@ -6,6 +6,6 @@ export function countElapsedDays(start: string, end: DateArg<Date> = new Date())
 }
 
 /** The device's date as YYYY-MM-DD. */
-export function getToday(): string {
-  return formatISO(new Date(), { representation: 'date' });
+export function getToday(now = new Date()): string {
+  return formatISO(now, { representation: 'date' });
 }

@@ -64,13 +64,6 @@ function isNumberSuffix(token: Token, previousToken: Token | undefined): boolean
   return previousToken?.isNumber === true && token.separator === '' && token.text.length === 1;
 }
 
-function isNumberSign(token: Token, index: number, tokens: Token[]): boolean {
-  const nextToken = tokens[index + 1];
-  // A last token that follows a number is a number sign whose number is not typed yet.
-  const precedesNumber = nextToken ? nextToken.isNumber : tokens.some((other) => other.isNumber);
-  return precedesNumber && NUMBER_SIGN_WORDS.has(token.text);
-}
-
 export function splitQueryTerms(queryText: string): QueryTerms {
   const tokens = mergeApostrophes(splitTokens(queryText));
   const identifierTokens = listIdentifierTokens(tokens);
@@ -83,12 +76,15 @@ export function splitQueryTerms(queryText: string): QueryTerms {
 
   tokens.forEach((token, index) => {
     const nextToken = tokens[index + 1];
+    const isNumberSign = identifierTokens.length > 0 && NUMBER_SIGN_WORDS.has(token.text);
+    // The last "0" of "Mz 0" may be the padding of a number that is not typed yet.
+    if (!nextToken && index > 0 && /^0+$/.test(token.text)) return;
     if (token.isNumber) {
       // The last token may be half typed, so it has no terminator.
       const terminator = nextToken ? NUMBER_TERMINATOR : '';
       const suffix = nextToken && isNumberSuffix(nextToken, token) ? ` ${nextToken.text}` : '';
       terms.numbers.push(removeLeadingZeros(token.text) + terminator + suffix);
-    } else if (!isNumberSuffix(token, tokens[index - 1]) && !isNumberSign(token, index, tokens)) {
+    } else if (!isNumberSuffix(token, tokens[index - 1]) && !isNumberSign) {
       (identifierTokens.includes(token) ? terms.attachedWords : terms.words).push(token.text);
     }
   });
@@ -138,10 +134,10 @@ function buildIdentifierPattern(terms: QueryTerms): SearchPattern | null {
 function listAlternatives(terms: QueryTerms): SearchPattern[][] {
   const wordPatterns = buildWordPatterns(terms.words);
   // A single word may be the start of an identifier as well.
-  if (terms.numbers.length === 0 && wordPatterns.length <= 1) {
+  if (terms.identifier === '' && wordPatterns.length <= 1) {
     return wordPatterns.map((pattern) => [pattern]);
   }
-  const alternatives = [buildTextPatterns(terms)];
+  const alternatives = [buildTextPatterns(terms)].filter((patterns) => patterns.length > 0);
   const identifierPattern = buildIdentifierPattern(terms);
   if (identifierPattern) alternatives.push([identifierPattern, ...wordPatterns]);
   return alternatives;

@@ -81,9 +81,16 @@ function listCodeTerms(code: string): string[] {
  * Stored values must be rebuilt when this format or the abbreviations change.
  */
 export function buildSearchText(fields: SearchableFields): string {
-  const textTerms = [fields.address, fields.locality, fields.clientName].flatMap((text) =>
-    listTermsByToken(splitTokens(text ?? ''), fields.countryCode).flat(),
-  );
+  const listTerms = (text: string | null): string[] =>
+    listTermsByToken(splitTokens(text ?? ''), fields.countryCode).flat();
+  const localityTerms = listTerms(fields.locality);
+  const textTerms = [
+    // Numbers match in order, and a locality such as "20 de Julio" may be typed first or last.
+    ...localityTerms.filter((term) => term.endsWith(NUMBER_TERMINATOR)),
+    ...listTerms(fields.address),
+    ...localityTerms,
+    ...listTerms(fields.clientName),
+  ];
   const identifierTerms = [
     ...listCodeTerms(fields.code),
     ...[fields.clientTaxId, fields.loanNumber].map((text) => joinTokens(splitTokens(text ?? ''))),
