@@ -66,7 +66,7 @@ for (const [tourName, runTour] of Object.entries(TOURS)) {
             await waitForAnimations(page);
             return [...(await listAxeFindings(page)), ...(await listSmallControls(page))];
           },
-          { message: stateName, timeout: Number(process.env.AXE_MS ?? 30_000) },
+          { message: stateName },
         )
         .toEqual([]);
     }

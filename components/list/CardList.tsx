@@ -74,6 +74,7 @@ export function CardList(props: CardListProps): ReactNode {
     <FlashList
       ref={listRef}
       testID="appraisal-list"
+      tabIndex={0}
       data={list.items}
       renderItem={renderItem}
       keyExtractor={getItemKey}

@@ -31,6 +31,8 @@ export function ScrollContent({
     <KeyboardAwareScrollView
       ref={ref}
       bottomOffset={2 * SPACING.xxl}
+      // Lets a hardware keyboard scroll a page that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh && (
