@@ -64,15 +64,19 @@ export function ReviewPanel({ workspace, document, review }: ReviewPanelProps): 
         >
           <DeclaredValues workspace={workspace} docType={document.docType} />
           <ReviewNote document={document} />
-          {workspace.isReviewable && isDecided && (
+        </ScrollView>
+      )}
+      {/* Outside the ScrollView, so that the keyboard never covers the note or the buttons. */}
+      {isExpanded && workspace.isReviewable && (
+        <View style={[styles.content, styles.actions]}>
+          {isDecided ? (
             <Button
               label={t('review.undo')}
               icon="arrow-undo"
               variant="outline"
               onPress={review.undoReview}
             />
-          )}
-          {workspace.isReviewable && !isDecided && (
+          ) : (
             <ReviewForm
               key={document.id}
               note={review.note}
@@ -81,7 +85,7 @@ export function ReviewPanel({ workspace, document, review }: ReviewPanelProps): 
               onSubmit={review.submitReview}
             />
           )}
-        </ScrollView>
+        </View>
       )}
     </View>
   );
@@ -100,6 +104,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
   },
   titles: {
     flex: 1,
@@ -108,5 +113,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'baseline',
     columnGap: SPACING.sm,
   },
+  actions: { paddingTop: SPACING.sm },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 }));

@@ -8,6 +8,7 @@ import { readText } from '../../server/src/domain/forms/formValues';
 import { findSemanticField } from '../../server/src/domain/forms/template';
 import { getMinimumPhotoCount } from '../../server/src/domain/submitRequirements';
 import { buildCompleteFormData } from '../../server/test/support/formData';
+import { COUNTRY_SAMPLES } from '../../server/test/support/formSamples';
 import { hasReviewFindings, pushEdits, type DemoAppraisal } from './demoAppraisal';
 import type { SampleDocumentType } from './documents/createSamplePdf';
 import { uploadDocuments } from './documents/uploadDocuments';
@@ -58,6 +59,9 @@ function buildFormData(
   const isHome = record.propertyType === 'house' || record.propertyType === 'apartment';
   const ownerField = findSemanticField(template, 'ownerName');
   if (ownerField && isHome) formData[ownerField.key] = record.clientName;
+  const taxIdField = findSemanticField(template, 'ownerTaxId');
+  const personalTaxId = COUNTRY_SAMPLES[record.countryCode]?.texts.ownerTaxId?.[0];
+  if (taxIdField && isHome && personalTaxId) formData[taxIdField.key] = personalTaxId;
   const registryField = findSemanticField(template, 'registryNumber');
   if (registryField) {
     const sampleNumber = readText(formData[registryField.key]);

@@ -1,7 +1,15 @@
 import type es from '../es/documents';
 
 export default {
-  type: { deed: 'Deed', tax_record: 'Tax record', plan: 'Plan', id: 'ID', other: 'Other document' },
+  type: {
+    deed: 'Deed',
+    tax_record: 'Tax record',
+    tax_record_BR: 'IPTU tax record',
+    plan: 'Plan',
+    id: 'ID',
+    id_BR: 'RG or CPF',
+    other: 'Other document',
+  },
   typeLabel: 'Document type',
   empty: {
     title: 'No documents',

@@ -2,8 +2,10 @@ export default {
   type: {
     deed: '{{Deed}}',
     tax_record: '{{TaxRecord}}',
+    tax_record_BR: 'IPTU',
     plan: 'Plano',
     id: '{{IdDocument}}',
+    id_BR: 'RG o CPF',
     other: 'Otro documento',
   },
   typeLabel: 'Tipo de documento',

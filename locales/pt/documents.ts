@@ -3,9 +3,11 @@ import type es from '../es/documents';
 export default {
   type: {
     deed: 'Escritura',
-    tax_record: 'IPTU',
+    tax_record: 'Imposto predial',
+    tax_record_BR: 'IPTU',
     plan: 'Planta',
-    id: 'RG ou CPF',
+    id: 'Documento de identidade',
+    id_BR: 'RG ou CPF',
     other: 'Outro documento',
   },
   typeLabel: 'Tipo de documento',
