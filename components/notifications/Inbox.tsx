@@ -86,6 +86,7 @@ export function Inbox(): ReactNode {
   }
   return (
     <FlashList
+      testID="inbox"
       data={notifications}
       keyExtractor={(item) => item.id}
       renderItem={renderRow}

@@ -12,6 +12,7 @@ import { useFormatter } from '@/context/LocaleContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { countElapsedDays, getToday } from '@/lib/format/calendarDays';
 import type { AppraisalSummary } from '@domain/appraisal';
+import { getVocabulary } from '@domain/vocabulary';
 import { countDaysUntilDue } from '@domain/dueDate';
 import { countReturns } from '@domain/timeline';
 
@@ -28,7 +29,10 @@ export function TrackingSummaryCard({ appraisal }: { appraisal: AppraisalSummary
     isDelivered ? statusChangedAt : undefined,
   );
   const details = [
-    [t(`common:propertyType.${appraisal.propertyType}`), appraisal.locality],
+    [
+      t(`common:propertyType.${appraisal.propertyType}`, getVocabulary(appraisal.countryCode)),
+      appraisal.locality,
+    ],
     [appraisal.clientName, loanNumber && t('detail.loan', { loanNumber })],
   ].map((parts) => parts.filter(Boolean).join(' · '));
 

@@ -3,7 +3,7 @@ import { JSON_LIST, type Reader, type Transaction } from '../database/localDatab
 import { readSetting, writeSetting } from '../database/settings';
 
 /** The phone holds an unbroken run of the newest notifications. This describes what follows it. */
-export interface InboxState extends Omit<NotificationPage, 'items'> {
+interface InboxState extends Omit<NotificationPage, 'items'> {
   /** The language that was requested for the stored texts. */
   language: string | null;
 }

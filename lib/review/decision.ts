@@ -9,7 +9,7 @@ import { saveEdits } from '../sync/saveEdits';
 
 export type Decision = { action: 'approve'; comment: null } | { action: 'return'; comment: string };
 
-export type DecisionOutcome =
+type DecisionOutcome =
   { status: 'accepted' | 'unsent' | 'withdrawn' } | { status: 'refused'; errorCode: string };
 
 /** Queues the decision for the round that the specialist is looking at. Returns the change's id. */

@@ -33,6 +33,18 @@ it('marks all as read while offline', async () => {
   await waitFor(() => expect(screen.queryAllByLabelText('Mark as read').length).toBe(0));
 });
 
+it('loads older notifications at the end of the list', async () => {
+  const { appraiser, appraisal } = await fixtures.createScenario();
+  await fixtures.createNotifications(appraiser.id, appraisal.id, 70);
+  await renderApp({ user: appraiser, route: '/notifications' });
+  const getList = () => screen.UNSAFE_getByProps({ testID: 'inbox' });
+  await waitFor(() => expect(getList().props.data).toHaveLength(50));
+
+  fireEvent(getList(), 'endReached');
+
+  await waitFor(() => expect(getList().props.data).toHaveLength(70));
+});
+
 it('says that the target is gone when the appraisal was cancelled', async () => {
   const { appraiser, appraisal } = await fixtures.createScenario();
   await fixtures.cancelAppraisal(appraisal.id);

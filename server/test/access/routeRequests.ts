@@ -13,7 +13,7 @@ interface RequestContext {
   caller: TestUser;
 }
 
-export interface RouteRequest {
+interface RouteRequest {
   send: (context: RequestContext) => supertest.Test;
   /** What a caller gets whose role may use the route, but not this appraisal. */
   outsiderStatus: number;
