@@ -83,11 +83,6 @@ export async function deliverDelayedRequest({ delayedRequests, random, steps }: 
 const SYSTEM_FAULTS: Record<string, (simulation: Simulation, device: SimulatedDevice) => unknown> =
   {
     killApp: (_simulation, device) => device.kill(),
-    killAppInNextSave: async (simulation, device) => {
-      // The first statements of an action read the workspace; the save follows.
-      device.statementsUntilKill = 3 + simulation.random.getInteger(12);
-      await runUserAction(simulation, device);
-    },
     killAppInNextCycle: ({ random }, device) =>
       (device.statementsUntilKill = random.getInteger(60)),
     setDeviceClock: ({ random }, device) =>
@@ -101,4 +96,11 @@ export async function injectSystemFault(simulation: Simulation, device: Simulate
   const [name, fault] = simulation.random.pickItem(Object.entries(SYSTEM_FAULTS));
   simulation.steps.push(`${name} (${device.name})`);
   await fault(simulation, device);
+}
+
+export async function killAppDuringSave(simulation: Simulation, device: SimulatedDevice) {
+  simulation.steps.push(`killAppDuringSave (${device.name})`);
+  // The first statements of an action read the workspace; the save follows.
+  device.statementsUntilKill = 3 + simulation.random.getInteger(12);
+  await runUserAction(simulation, device);
 }

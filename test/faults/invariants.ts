@@ -4,11 +4,12 @@ import { readServerRecord, readSummary } from '@/lib/database/appraisals';
 import { listQueue } from '@/lib/database/queue';
 import { findLocalFile } from '@/lib/files/localFiles';
 import type { FullAppraisal } from '@domain/appraisal';
-import type { Change } from '@domain/change';
+import { requiresFile, type Change } from '@domain/change';
 import { MAX_FILE_BYTES } from '@domain/limits';
 import { pickSummary } from '@domain/summary';
 
-import { buildPhotoBytes } from '../support/fieldWork';
+import { buildPhotoBytes, getWorkspace } from '../support/fieldWork';
+import type { SimulatedDevice } from './simulatedDevice';
 import type { Simulation, UserEdit } from './simulation';
 
 interface Outcome {
@@ -148,6 +149,32 @@ export async function checkSubmittedFiles({ server, appraisalIds, edits }: Simul
     assert(
       isFromDevice ? bytes.equals(buildPhotoBytes(id)) : bytes.length > 0,
       `photo ${id} is not intact`,
+    );
+  }
+}
+
+/** After a kill, an edit is stored with its queue entry, file and list row, or not at all. */
+export async function checkLocalStore(
+  { appraisalIds }: Simulation,
+  { name, session }: SimulatedDevice,
+) {
+  const queue = await listQueue(session.database);
+  for (const { change } of queue.filter((item) => requiresFile(item.change))) {
+    const file = await findLocalFile(session.database, change.entityId, 'original');
+    assert(file, `${name} queued photo ${change.entityId} without its file`);
+  }
+  for (const id of appraisalIds) {
+    const workspace = await getWorkspace(session, id);
+    if (!workspace) continue;
+    const expectedSummary = {
+      ...pickSummary(workspace.appraisal),
+      hasUnsentChanges: workspace.queuedChanges.some((item) => item.state !== 'rejected'),
+      pendingAction: workspace.pendingTransition?.change.payload.action ?? null,
+    };
+    assert.deepEqual(
+      await readSummary(session.database, id),
+      expectedSummary,
+      `${name}: list row and queue disagree`,
     );
   }
 }

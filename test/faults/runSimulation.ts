@@ -1,18 +1,31 @@
 import { retryFailedChanges, runBackOfficeAction, runUserAction, syncDevice } from './actions';
-import { createFaultyNetwork, deliverDelayedRequest, injectSystemFault } from './faults';
-import { checkFinalState, checkSubmittedFiles } from './invariants';
+import {
+  createFaultyNetwork,
+  deliverDelayedRequest,
+  injectSystemFault,
+  killAppDuringSave,
+} from './faults';
+import { checkFinalState, checkLocalStore, checkSubmittedFiles } from './invariants';
+import type { SimulatedDevice } from './simulatedDevice';
 import type { Simulation } from './simulation';
 
 const STEP_COUNT = 90;
 // Rounds to notice a revoked session, to push, to upload a file again, and to pull.
 const SETTLING_ROUND_COUNT = 4;
 
+async function restartIfNeeded(simulation: Simulation, device: SimulatedDevice) {
+  if (!device.needsRestart) return;
+  await device.restartApp(simulation.server.getBaseUrl());
+  await checkLocalStore(simulation, device);
+}
+
 async function runStep(simulation: Simulation) {
-  const { random, devices, server } = simulation;
+  const { random, devices } = simulation;
   const device = random.pickItem(devices);
-  if (device.needsRestart) await device.restartApp(server.getBaseUrl());
+  await restartIfNeeded(simulation, device);
   const roll = random.getInteger(100);
-  if (roll < 48) return runUserAction(simulation, device);
+  if (roll < 42) return runUserAction(simulation, device);
+  if (roll < 48) return killAppDuringSave(simulation, device);
   if (roll < 78) return syncDevice(simulation, device).then(() => checkSubmittedFiles(simulation));
   if (roll < 90) return injectSystemFault(simulation, device);
   if (roll < 95) return deliverDelayedRequest(simulation);
@@ -22,7 +35,7 @@ async function runStep(simulation: Simulation) {
 async function syncAllDevices(simulation: Simulation) {
   for (const device of simulation.devices) {
     device.statementsUntilKill = Infinity;
-    if (device.needsRestart) await device.restartApp(simulation.server.getBaseUrl());
+    await restartIfNeeded(simulation, device);
     await retryFailedChanges(device);
     await syncDevice(simulation, device);
   }
