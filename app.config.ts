@@ -94,6 +94,7 @@ export default function createConfig(): ExpoConfig {
         'expo-location',
         {
           locationWhenInUsePermission: PERMISSION_TEXTS.es.NSLocationWhenInUseUsageDescription,
+          motionUsagePermission: false,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
         },

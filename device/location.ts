@@ -15,7 +15,13 @@ export const location: LocationService = {
 
   async watchPosition(listener) {
     const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.Highest, timeInterval: 1000, distanceInterval: 0 },
+      {
+        accuracy: Location.Accuracy.Highest,
+        timeInterval: 1000,
+        distanceInterval: 0,
+        // Declining Android's offer of network location would reject, although the GPS alone works.
+        mayShowUserSettingsDialog: false,
+      },
       ({ coords, timestamp, mocked }) => {
         // Core Location marks an invalid fix with a negative accuracy.
         if (coords.accuracy !== null && coords.accuracy < 0) return;

@@ -70,11 +70,15 @@ function checkPrebuild(projectDirectory: string): void {
   const readOutput = (filePath: string): string =>
     readFileSync(path.join(projectDirectory, filePath), 'utf8');
   assert.match(readOutput('android/app/src/main/AndroidManifest.xml'), /allowBackup="false"/);
+  // The development client adds the local network prompt, and removes it from a release build.
+  const promptKeys = readOutput('ios/Lindero/Info.plist').match(
+    /NS(?!LocalNetwork)\w+UsageDescription/g,
+  );
+  assert(promptKeys, 'Info.plist has no permission prompt');
   for (const language of ['es', 'pt', 'en']) {
-    assert.match(
-      readOutput(`ios/Lindero/Supporting/${language}.lproj/InfoPlist.strings`),
-      /NSCameraUsageDescription/,
-    );
+    const translations = readOutput(`ios/Lindero/Supporting/${language}.lproj/InfoPlist.strings`);
+    for (const key of promptKeys)
+      assert(translations.includes(key), `${key} has no ${language} text`);
   }
   console.log('prebuild: the config plugins ran for both platforms');
 }

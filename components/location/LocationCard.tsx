@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -16,6 +16,8 @@ import type { LocationSource } from '@domain/appraisal';
 import { getCapitalCoordinates, isOutsideCountry } from '@domain/countryBounds';
 import type { Coordinates } from '@domain/distance';
 import { MAX_GPS_ACCURACY_M } from '@domain/limits';
+
+const MAP_HEIGHT_FRACTION = 0.26;
 
 const SOURCE_APPEARANCE: Record<LocationSource, Appearance> = {
   gps: { tone: 'success', icon: 'locate' },
@@ -40,12 +42,13 @@ export function LocationCard({
 }: LocationCardProps): ReactNode {
   const { t } = useTranslation('location');
   const { PinMap } = useServices();
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_FRACTION;
   const accuracyCircle =
     pin?.fix && pin.gpsAccuracyM ? { center: pin.fix, radiusM: pin.gpsAccuracyM } : null;
   return (
     <Card>
       {PinMap ? (
-        <View style={styles.map}>
+        <View style={[styles.map, { height: mapHeight }]}>
           <PinMap
             defaultCenter={getCapitalCoordinates(countryCode)}
             pin={pin}
@@ -107,7 +110,7 @@ function PinDetails({
 }
 
 const styles = StyleSheet.create({
-  map: { height: 200, overflow: 'hidden', borderRadius: RADII.tile },
+  map: { overflow: 'hidden', borderRadius: RADII.tile },
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   text: { flex: 1 },
 });

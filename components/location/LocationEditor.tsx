@@ -65,35 +65,26 @@ export function LocationEditor({ appraisal }: { appraisal: FullAppraisal }): Rea
   }
 
   function renderActions(): ReactNode {
-    if (capture.isCapturing)
-      return (
-        <CaptureProgress
-          hasReading={draft?.locationSource === 'gps'}
-          onStop={capture.stopCapture}
-        />
-      );
+    if (capture.isCapturing) return null;
     if (draft) {
       return (
-        <>
-          <Button icon="checkmark" label={t('confirm')} onPress={() => confirmDraft(draft)} />
-          <View style={styles.row}>
-            <Button
-              variant="outline"
-              isCompact
-              icon="locate"
-              label={t('recapture')}
-              onPress={capture.startCapture}
-              style={styles.rowButton}
-            />
-            <Button
-              variant="outline"
-              isCompact
-              label={t('common:actions.discard')}
-              onPress={discardDraft}
-              style={styles.rowButton}
-            />
-          </View>
-        </>
+        <View style={styles.row}>
+          <Button
+            variant="outline"
+            isCompact
+            icon="locate"
+            label={t('recapture')}
+            onPress={capture.startCapture}
+            style={styles.rowButton}
+          />
+          <Button
+            variant="outline"
+            isCompact
+            label={t('common:actions.discard')}
+            onPress={discardDraft}
+            style={styles.rowButton}
+          />
+        </View>
       );
     }
     if (pin)
@@ -122,38 +113,56 @@ export function LocationEditor({ appraisal }: { appraisal: FullAppraisal }): Rea
 
   const hasCard = pin !== null || isPlacing;
   return (
-    <ScrollContent>
-      {capture.problem && <CaptureProblemBanner problem={capture.problem} />}
-      {hasCard && (
-        <LocationCard
-          pin={pin}
-          confirmedAt={draft ? null : (savedLocation?.locationCapturedAt ?? null)}
-          countryCode={appraisal.countryCode}
-          onPinChange={capture.isCapturing ? undefined : changePin}
-        >
-          {!capture.isCapturing && (
-            <PinControls
-              pin={pin}
-              onPinChange={changePin}
-              onEnterCoordinates={() => setIsSheetVisible(true)}
+    <>
+      <ScrollContent>
+        {capture.problem && <CaptureProblemBanner problem={capture.problem} />}
+        {hasCard && (
+          <LocationCard
+            pin={pin}
+            confirmedAt={draft ? null : (savedLocation?.locationCapturedAt ?? null)}
+            countryCode={appraisal.countryCode}
+            onPinChange={capture.isCapturing ? undefined : changePin}
+          >
+            {!capture.isCapturing && (
+              <PinControls
+                pin={pin}
+                onPinChange={changePin}
+                onEnterCoordinates={() => setIsSheetVisible(true)}
+              />
+            )}
+          </LocationCard>
+        )}
+        {!hasCard && !capture.problem && (
+          <EmptyState icon="location" title={t('empty.title')} message={t('empty.message')} />
+        )}
+        {renderActions()}
+        <CoordinatesSheet
+          isVisible={isSheetVisible}
+          onApply={(coordinates) => setDraft(createManualDraft(coordinates))}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      </ScrollContent>
+      {/* Outside the scroll view, so that the next step is visible under the map on a small phone. */}
+      {(capture.isCapturing || draft) && (
+        <View style={styles.footer}>
+          {capture.isCapturing ? (
+            <CaptureProgress
+              hasReading={draft?.locationSource === 'gps'}
+              onStop={capture.stopCapture}
             />
+          ) : (
+            draft && (
+              <Button icon="checkmark" label={t('confirm')} onPress={() => confirmDraft(draft)} />
+            )
           )}
-        </LocationCard>
+        </View>
       )}
-      {!hasCard && !capture.problem && (
-        <EmptyState icon="location" title={t('empty.title')} message={t('empty.message')} />
-      )}
-      {renderActions()}
-      <CoordinatesSheet
-        isVisible={isSheetVisible}
-        onApply={(coordinates) => setDraft(createManualDraft(coordinates))}
-        onClose={() => setIsSheetVisible(false)}
-      />
-    </ScrollContent>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   row: { flexDirection: 'row', gap: SPACING.sm },
   rowButton: { flexGrow: 1, flexShrink: 1 },
 });

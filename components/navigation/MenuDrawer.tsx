@@ -66,7 +66,7 @@ export function MenuDrawer({ isVisible, onClose }: MenuDrawerProps): ReactNode {
                 {user.name}
               </AppText>
               <AppText variant="meta" color="secondaryText">
-                {user.bankName ?? t(`common:role.${user.role}`)}
+                {[t(`common:role.${user.role}`), user.bankName].filter(Boolean).join(' · ')}
               </AppText>
             </View>
           </View>

@@ -1,11 +1,11 @@
 import { isSameDay } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SPACING } from '@/constants/spacing';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/spacing';
 import { useFormatter } from '@/context/LocaleContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { ScheduleDay } from '@/lib/schedule/periods';
@@ -27,8 +27,14 @@ export function DayStrip({ days, now, selectedDay, onSelect }: DayStripProps): R
   const styles = useStyles();
   const { t } = useTranslation('schedule');
   const { formatWeekday, formatWeekdayDate } = useFormatter();
+  // On a narrow phone the margins give way, so that each day stays large enough to tap.
+  const spareWidth = useWindowDimensions().width - days.length * MIN_TOUCH_SIZE;
+  const paddingHorizontal = Math.min(SPACING.lg, spareWidth / 2);
   return (
-    <View role="radiogroup" style={[styles.strip, !selectedDay && styles.gridHeading]}>
+    <View
+      role="radiogroup"
+      style={[styles.strip, selectedDay ? { paddingHorizontal } : styles.gridHeading]}
+    >
       {days.map(({ day, visits }) => {
         const isSelected = selectedDay !== null && isSameDay(day, selectedDay);
         const count = visits.filter((visit) => visit.status !== 'cancelled').length;
@@ -68,7 +74,7 @@ export function DayStrip({ days, now, selectedDay, onSelect }: DayStripProps): R
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { flexDirection: 'row', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  strip: { flexDirection: 'row', paddingBottom: SPACING.sm },
   gridHeading: { paddingLeft: HOUR_COLUMN_WIDTH, paddingRight: SPACING.sm },
   day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: RADII.input },
   today: { backgroundColor: colors.cardBackground },

@@ -38,7 +38,7 @@ export function VisitRow({ visit, hasOverlap, onOpenMenu }: VisitRowProps): Reac
 
   return (
     <View style={styles.row}>
-      <View style={styles.time}>
+      <View style={[styles.time, time.length > '00:00'.length && styles.twelveHourTime]}>
         <AppText
           variant="bodyStrong"
           maxFontSizeMultiplier={1.2}
@@ -104,7 +104,8 @@ export function VisitRow({ visit, hasOverlap, onOpenMenu }: VisitRowProps): Reac
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs, paddingBottom: SPACING.md },
-  time: { width: 74, paddingTop: SPACING.md },
+  time: { width: 54, paddingTop: SPACING.md },
+  twelveHourTime: { width: 74 },
   timeText: { fontSize: 14 },
   cancelled: { textDecorationLine: 'line-through' },
   card: { flex: 1, gap: SPACING.sm, padding: SPACING.md },

@@ -62,6 +62,18 @@ function cacheByOptions<Options, Format>(
   };
 }
 
+/** Uses the device's zone when its time zone database lacks options.timeZone, as an older phone's may. */
+function createDateFormat(
+  localeTag: string,
+  options: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat(localeTag, options);
+  } catch {
+    return new Intl.DateTimeFormat(localeTag, { ...options, timeZone: undefined });
+  }
+}
+
 export function createFormatter({
   numberLocaleTag,
   dateLocaleTag,
@@ -70,8 +82,8 @@ export function createFormatter({
   const getNumberFormat = cacheByOptions(
     (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(numberLocaleTag, options),
   );
-  const getDateFormat = cacheByOptions(
-    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(dateLocaleTag, options),
+  const getDateFormat = cacheByOptions((options: Intl.DateTimeFormatOptions) =>
+    createDateFormat(dateLocaleTag, options),
   );
 
   function formatWithOptions(value: DateInput, options: Intl.DateTimeFormatOptions): string {

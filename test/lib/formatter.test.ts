@@ -37,3 +37,7 @@ it.each([
 ])("formats %s with the offset on its side of Santiago's clock change", (instant, expectedText) => {
   expect(createFormatterFor('en-GB').formatTime(instant, 'America/Santiago')).toBe(expectedText);
 });
+
+it("formats a time in the device's zone when the requested zone is unknown", () => {
+  expect(createFormatterFor('en-GB').formatTime(new Date(), 'America/Atlantis')).toBe('23:30');
+});
