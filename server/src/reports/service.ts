@@ -1,10 +1,11 @@
 import { eq, inArray } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
 
 import { mediaFiles, users } from '../database/schema';
 import type { Dependencies } from '../dependencies';
 import type { FullAppraisal } from '../domain/appraisal';
+import { ApiError } from '../http/errors';
+import { resizeToJpeg } from '../media/resizeImage';
 import { getTemplate } from '../templates/service';
 
 type ReportDependencies = Pick<Dependencies, 'database' | 'mediaStore' | 'logger'>;
@@ -26,12 +27,9 @@ function loadImage(
   return limitImageWork(async () => {
     const bytes = await mediaStore.readBytes(database, remoteKey, 0, totalBytes);
     try {
-      return await sharp(bytes, { autoOrient: true, failOn: 'error' })
-        .resize({ ...size, fit: 'inside', withoutEnlargement: true })
-        .flatten({ background: 'white' })
-        .jpeg({ quality: JPEG_QUALITY })
-        .toBuffer();
+      return await resizeToJpeg(bytes, { ...size, quality: JPEG_QUALITY });
     } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
       logger.warn({ error, remoteKey }, 'report photo cannot be decoded');
       return null;
     }
