@@ -5,6 +5,7 @@ import { useSession } from '@/context/SessionContext';
 import { requestDeliveredVisits } from '@/lib/api/visitRequests';
 import { listStoredVisits } from '@/lib/database/visits';
 import type { TimeRange } from '@/lib/schedule/periods';
+import { getErrorCode } from '@/lib/sync/errorCode';
 import type { ScheduledVisit } from '@domain/schedule';
 
 import { useLocalQuery } from './useLocalQuery';
@@ -13,7 +14,8 @@ import { useSyncState } from './useSyncState';
 interface ScheduledVisits {
   /** Undefined while loading and after an error. */
   visits: ScheduledVisit[] | undefined;
-  error: Error | null;
+  /** A key of the `errors` translations. */
+  errorCode: string | null;
   retry: () => void;
   /** Why some visits of delivered appraisals are absent. */
   gap: 'deliveredMissing' | 'deliveredTruncated' | null;
@@ -29,10 +31,12 @@ export function useStoredVisits(range: TimeRange): UseQueryResult<ScheduledVisit
 
 /** The phone's visits at once, joined by the server's visits of delivered appraisals when they arrive. */
 export function useScheduledVisits(range: TimeRange, now: Date): ScheduledVisits {
-  const { api } = useSession();
+  const { api, syncEngine } = useSession();
   const lastSyncedAt = useSyncState((state) => state.lastSyncedAt);
-  const isFirstDownload = useSyncState((state) => state.isSyncing && state.lastSyncedAt === null);
+  const syncErrorCode = useSyncState((state) => (state.isSyncing ? null : state.errorCode));
   const stored = useStoredVisits(range);
+  // Before the first sync has finished, no visits means "not downloaded" rather than "free".
+  const isNotDownloaded = lastSyncedAt === null && stored.data?.length === 0;
   const delivered = useQuery({
     queryKey: ['deliveredVisits', range.from, range.to, lastSyncedAt],
     queryFn: () => requestDeliveredVisits(api, range),
@@ -42,19 +46,20 @@ export function useScheduledVisits(range: TimeRange, now: Date): ScheduledVisits
   });
 
   const visits = useMemo(() => {
-    if (!stored.data || (isFirstDownload && stored.data.length === 0)) return undefined;
+    if (!stored.data || isNotDownloaded) return undefined;
     const storedIds = new Set(stored.data.map((visit) => visit.id));
     const otherVisits = delivered.data?.items.filter((visit) => !storedIds.has(visit.id)) ?? [];
     return [...stored.data, ...otherVisits].sort(
       (left, right) => Date.parse(left.startsAt) - Date.parse(right.startsAt),
     );
-  }, [stored.data, delivered.data, isFirstDownload]);
+  }, [stored.data, delivered.data, isNotDownloaded]);
 
+  const downloadErrorCode = isNotDownloaded ? syncErrorCode : null;
   const truncation = delivered.data?.hasMore ? 'deliveredTruncated' : null;
   return {
     visits,
-    error: stored.error,
-    retry: () => void stored.refetch(),
+    errorCode: stored.error ? getErrorCode(stored.error) : downloadErrorCode,
+    retry: () => void (stored.error ? stored.refetch() : syncEngine.requestSync('immediate')),
     gap: delivered.isError ? 'deliveredMissing' : truncation,
   };
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -18,12 +18,13 @@ export function AppraisalTabBar({ selectedTab, onSelect }: AppraisalTabBarProps)
   const styles = useStyles();
   const { t } = useTranslation('appraisal');
   const scrollView = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
 
   // The tabs overflow on a narrow phone or with large text.
   useEffect(() => {
     if (selectedTab === 'documents' || selectedTab === 'history') scrollView.current?.scrollToEnd();
     else if (selectedTab !== 'location') scrollView.current?.scrollTo({ x: 0 });
-  }, [selectedTab]);
+  }, [selectedTab, width]);
 
   return (
     <View style={styles.bar}>

@@ -11,7 +11,7 @@ interface MediaImageProps extends MediaReference {
   /** Sets the size and the corner radius. */
   style: StyleProp<ViewStyle>;
   contentFit?: 'cover' | 'contain';
-  /** Shown when the image is neither on the phone nor reachable. */
+  /** Shown while the image downloads, and when it is neither on the phone nor reachable. */
   fallback?: ReactNode;
 }
 
@@ -29,6 +29,7 @@ export function MediaImage({
     file.status === 'error' || (file.status === 'ready' && file.uri === unreadableUri);
   return (
     <View aria-hidden style={[styles.frame, style]}>
+      {file.status === 'loading' && fallback}
       {isUnavailable && (fallback ?? <Icon name="image-outline" color="secondaryText" />)}
       {!isUnavailable && file.status === 'ready' && (
         <Image

@@ -33,7 +33,7 @@ export function Schedule(): ReactNode {
   const { t } = useTranslation('schedule');
   const router = useRouter();
   const { user } = useSession();
-  const { describeError } = useErrorText();
+  const { describeErrorCode } = useErrorText();
   const now = useNow();
   const [view, setView] = useState<ScheduleView>('day');
   // Null follows today, also past midnight.
@@ -41,7 +41,10 @@ export function Schedule(): ReactNode {
   const selectedDay = chosenDay ?? startOfDay(now);
   const firstDay = getPeriodStart(view, selectedDay);
   const dayCount = getPeriodDayCount(view);
-  const { visits, error, retry, gap } = useScheduledVisits(getDayRange(firstDay, dayCount), now);
+  const { visits, errorCode, retry, gap } = useScheduledVisits(
+    getDayRange(firstDay, dayCount),
+    now,
+  );
   const days = groupVisitsByDay(visits ?? [], firstDay, dayCount);
   const showsPastDays = (view === 'week' ? firstDay : selectedDay) < startOfDay(now);
 
@@ -55,7 +58,7 @@ export function Schedule(): ReactNode {
   }
 
   function renderVisits(): ReactNode {
-    if (error) return <ErrorState message={describeError(error)} onRetry={retry} />;
+    if (errorCode) return <ErrorState message={describeErrorCode(errorCode)} onRetry={retry} />;
     if (!visits) return <ScheduleSkeleton />;
     if (view === 'week') return <WeekGrid days={days} now={now} onOpenDay={openDay} />;
     const listedDays =

@@ -89,5 +89,5 @@ export function SubmitBar({ workspace }: { workspace: AppraisalWorkspace }): Rea
 const styles = StyleSheet.create({
   summary: { flexShrink: 1, maxWidth: '42%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   link: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  button: { flex: 1, marginLeft: SPACING.sm },
+  button: { flex: 1, paddingHorizontal: SPACING.sm },
 });

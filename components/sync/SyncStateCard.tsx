@@ -92,7 +92,7 @@ export function SyncStateCard({ failedIds }: { failedIds: string[] }): ReactNode
               >
                 {formatNumber(counts[state])}
               </AppText>
-              <AppText variant="meta" color="secondaryText">
+              <AppText variant="caption" color="secondaryText">
                 {t(`counts.${state}`)}
               </AppText>
             </View>
@@ -124,8 +124,8 @@ const useStyles = createThemedStyles((colors) => ({
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   count: {
     flexGrow: 1,
-    minWidth: '28%',
-    paddingHorizontal: 10,
+    minWidth: '26%',
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.tile,
     backgroundColor: colors.insetBackground,

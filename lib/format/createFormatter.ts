@@ -100,7 +100,9 @@ export function createFormatter({
   }
 
   function formatTime(value: DateInput, timeZone?: string): string {
-    return formatWithOptions(value, { hour: 'numeric', minute: '2-digit', timeZone });
+    const text = formatWithOptions(value, { hour: 'numeric', minute: '2-digit', timeZone });
+    // A no-break space keeps "p. m." on one line.
+    return text.replace('. ', '.\u00a0');
   }
 
   function formatRelativeDate(value: DateInput): string {
