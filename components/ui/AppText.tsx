@@ -12,6 +12,13 @@ interface AppTextProps extends TextProps {
   tone?: Tone;
 }
 
+// Large type needs less scaling to be legible, and an amount must stay whole on one line.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  figure: 1.15,
+  title: 1.5,
+  heading: 1.7,
+};
+
 export function AppText({
   variant = 'body',
   color = 'primaryText',
@@ -23,7 +30,7 @@ export function AppText({
   const textColor = tone ? colors.tones[tone].color : colors[color];
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       {...textProps}
       style={[TYPOGRAPHY[variant], { color: textColor }, style]}
     />

@@ -49,6 +49,7 @@ export function Button({
       <AppText
         variant={isCompact ? 'metaStrong' : 'cardTitle'}
         color={contentColor}
+        maxFontSizeMultiplier={1.6}
         style={styles.label}
       >
         {label}

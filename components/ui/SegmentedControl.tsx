@@ -45,6 +45,7 @@ export function SegmentedControl<Value>({
               <AppText
                 variant="metaStrong"
                 color={isSelected ? 'primaryText' : 'secondaryText'}
+                maxFontSizeMultiplier={1.6}
                 style={styles.label}
               >
                 {option.label}

@@ -2,7 +2,7 @@ import type es from '../es/valuation';
 
 export default {
   title: 'Valor',
-  concludedValue: 'Valor concluído',
+  concludedValue: 'Valor adotado',
   pendingValue: 'A definir',
   costValue: 'Valor pelo custo',
   buildings: 'Edificações',
@@ -92,8 +92,7 @@ export default {
     variation_above_limit: 'Os comparáveis variam {{variation}}, acima do limite de {{limit}}.',
     factor_out_of_range:
       'O fator combinado do comparável {{number}} é {{factor}}, fora do intervalo de {{min}} a {{max}}.',
-    conclusion_above_approaches: 'O valor concluído supera em {{difference}} o método mais alto.',
-    conclusion_below_approaches:
-      'O valor concluído está {{difference}} abaixo do método mais baixo.',
+    conclusion_above_approaches: 'O valor adotado supera em {{difference}} o método mais alto.',
+    conclusion_below_approaches: 'O valor adotado está {{difference}} abaixo do método mais baixo.',
   },
 } satisfies typeof es;

@@ -6,7 +6,7 @@ import pg from 'pg';
 import { migrateDatabase } from '../src/database/migrate';
 
 /** The PostgreSQL server of the dev, test and bench scripts: DATABASE_URL's, or else the local one. */
-export function buildLocalDatabaseUrl(databaseName: string): string {
+function buildLocalDatabaseUrl(databaseName: string): string {
   const defaultUrl = `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432`;
   const url = new URL(process.env.DATABASE_URL || defaultUrl);
   url.pathname = `/${databaseName}`;

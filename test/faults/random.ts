@@ -14,5 +14,3 @@ export function createRandom(seed: number) {
     pickItem: <Item>(items: Item[]): Item => items[Math.floor(getFraction() * items.length)]!,
   };
 }
-
-export type Random = ReturnType<typeof createRandom>;

@@ -6,7 +6,7 @@ import { createFakeClock } from './fakes/clock';
 import { createTestPhone, type TestPhone } from './testPhone';
 
 // Importing this module gives the test file its own server and database.
-export const backend = createBackend();
+const backend = createBackend();
 export const { fixtures } = backend;
 
 const cleanUpFunctions: (() => unknown)[] = [];

@@ -7,7 +7,7 @@ import { idSchema } from '../http/schemas';
 
 const enteredPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 
-export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 export const loginRequestSchema = z.object({
   email: z.string().min(1).max(MAX_SHORT_TEXT_LENGTH),

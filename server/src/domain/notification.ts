@@ -10,7 +10,6 @@ export const NOTIFICATION_KINDS = [
   'conflict',
   'change_rejected',
 ] as const;
-export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 /** What happened, as values. Text is rendered from it in the reader's language. */
 export type NotificationContent =

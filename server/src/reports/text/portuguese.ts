@@ -29,7 +29,7 @@ export const PORTUGUESE_TEXT: ReportText = {
     cost: 'Método do custo',
     market: 'Método comparativo',
     conclusion: 'Conclusão',
-    concludedValue: 'Valor concluído',
+    concludedValue: 'Valor adotado',
     realizationValue: 'Valor de liquidação forçada',
     pending: 'A definir',
     concept: 'Item',

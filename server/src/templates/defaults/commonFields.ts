@@ -112,7 +112,7 @@ export function listCurrencyFields(country: Country | null): FieldDraft[] {
         options: [local, secondary].map(createName),
         hint: createPhrase(
           `Costos, comparables y valor concluido se escriben en esta moneda. Si no eliges, es ${local}. Al cambiarla, las cifras no se convierten.`,
-          `Custos, comparáveis e valor concluído são digitados nesta moeda. Sem escolha, é ${local}. Ao trocar, os valores não são convertidos.`,
+          `Custos, comparáveis e valor adotado são digitados nesta moeda. Sem escolha, é ${local}. Ao trocar, os valores não são convertidos.`,
           `Costs, comparables and the concluded value are typed in this currency. It is ${local} unless you choose. Changing it does not convert the figures.`,
         ),
       },
@@ -181,7 +181,7 @@ export function listConclusionFields(vocabulary: Vocabulary): FieldDraft[] {
     createField(
       'concludedValue',
       'money',
-      createPhrase('Valor concluido', 'Valor concluído', 'Concluded value'),
+      createPhrase('Valor concluido', 'Valor adotado', 'Concluded value'),
       { required: true, semanticType: 'concludedValue' },
     ),
     createField(
