@@ -125,6 +125,18 @@ it('reports no connection when the network state omits isConnected', () => {
   expect(listener).toHaveBeenCalledWith(false);
 });
 
+it('reports a network state once when Android repeats it for each signal strength', () => {
+  const listener = jest.fn();
+  network.subscribe(listener);
+  const emitState = jest.mocked(addNetworkStateListener).mock.lastCall[0];
+
+  for (const type of ['CELLULAR', 'CELLULAR', 'CELLULAR', 'WIFI']) {
+    emitState({ type, isConnected: true, isInternetReachable: true });
+  }
+
+  expect(listener.mock.calls).toEqual([[true], [true]]);
+});
+
 it('rejects a URL when no app handles it', async () => {
   jest.mocked(openURL).mockRejectedValue(new Error('No Activity found'));
 
