@@ -115,3 +115,14 @@ export async function deleteQueuedChange(transaction: Transaction, change: Chang
   await transaction.run('delete from pending_changes where id = ?', [change.id]);
   markQueueChanged(transaction, change);
 }
+
+export async function moveChangeToQueueEnd(
+  transaction: Transaction,
+  change: Change,
+): Promise<void> {
+  await transaction.run(
+    'update pending_changes set sequence = (select max(sequence) + 1 from pending_changes) where id = ?',
+    [change.id],
+  );
+  markQueueChanged(transaction, change);
+}

@@ -12,6 +12,7 @@ import {
 } from '../database/queue';
 import { uploadFile } from '../files/upload';
 import type { UserContext } from '../session/userContext';
+import { holdLaterPhotos } from './photoSequence';
 import { recordFailure, recordResponse } from './pushResults';
 import type { UploadProgress } from './syncState';
 
@@ -104,15 +105,17 @@ async function sendBatch(
 /** Uploads files, then sends records in queue order. A change that cannot go holds only its dependents. */
 export async function pushQueue(context: UserContext, callbacks: PushCallbacks): Promise<void> {
   const queue = (await listQueue(context.database)).filter((item) => item.state !== 'rejected');
-  const dueChanges = new Set(
-    queue
-      .filter((item) => item.state === 'pending' && !callbacks.isDeferred(item.change.id))
-      .map((item) => item.change),
-  );
-  const missingFileIds = await uploadFiles(
+  const dueChanges = queue
+    .filter((item) => item.state === 'pending' && !callbacks.isDeferred(item.change.id))
+    .map((item) => item.change);
+  const missingFileIds = await uploadFiles(context, dueChanges.filter(requiresFile), callbacks);
+
+  const dueIds = new Set(dueChanges.map((change) => change.id));
+  const isReady = ({ id }: Change): boolean => dueIds.has(id) && !missingFileIds.has(id);
+  const heldPhotoIds = await holdLaterPhotos(
     context,
-    [...dueChanges].filter(requiresFile),
-    callbacks,
+    queue.map((item) => item.change),
+    isReady,
   );
 
   const heldChanges: Change[] = [];
@@ -126,8 +129,8 @@ export async function pushQueue(context: UserContext, callbacks: PushCallbacks):
       batchLength = 0;
     }
     const isSendable =
-      dueChanges.has(change) &&
-      !missingFileIds.has(change.id) &&
+      isReady(change) &&
+      !heldPhotoIds.has(change.id) &&
       !heldChanges.some((earlier) => dependsOnChange(change, earlier));
     if (isSendable) {
       batch.push(change);

@@ -1,5 +1,6 @@
 import { customRandom, urlAlphabet } from 'nanoid';
 
+import type { FullAppraisal } from '@domain/appraisal';
 import { requiresFile, type Change, type ChangeOf, type Edit } from '@domain/change';
 import { applyChange } from '@domain/edits/applyChange';
 
@@ -89,16 +90,33 @@ export async function enqueueEdit(
   if (change.entity === 'form' && (await coalesceFormChange(transaction, workspace, change)))
     return;
   if (
-    change.op === 'delete' &&
-    !(await cancelEntityChanges(transaction, workspace, change.entityId))
+    change.op !== 'delete' ||
+    (await cancelEntityChanges(transaction, workspace, change.entityId))
   ) {
-    return;
+    await insertQueuedChange(transaction, {
+      change,
+      context: appraisal,
+      state: 'pending',
+      lastError: null,
+    });
   }
-  await insertQueuedChange(transaction, {
-    change,
-    context: appraisal,
-    state: 'pending',
-    lastError: null,
+  if (change.op === 'delete') await restoreMainPhoto(transaction, context, result);
+}
+
+/** Without a deleted photo's cancelled changes, the queue can yield another main photo than `expected` has. */
+async function restoreMainPhoto(
+  transaction: Transaction,
+  context: UserContext,
+  expected: FullAppraisal,
+): Promise<void> {
+  const { id, mainPhotoId } = expected;
+  const workspace = await readWorkspace(transaction, context.user, id);
+  if (mainPhotoId === null || workspace?.appraisal.mainPhotoId === mainPhotoId) return;
+  await enqueueEdit(transaction, context, id, {
+    entity: 'mainPhoto',
+    op: 'upsert',
+    entityId: mainPhotoId,
+    payload: {},
   });
 }
 
