@@ -1,4 +1,4 @@
-import type { Reader, Transaction } from '../database/localDatabase';
+import { JSON_LIST, type Reader, type Transaction } from '../database/localDatabase';
 import type { FileStore } from '../services';
 
 export type FileVariant = 'original' | 'thumbnail';
@@ -86,9 +86,21 @@ export function deleteEntityFileRows(
   return deleteRows(transaction, 'entity_id = ?', [entityId]);
 }
 
+const IS_SENT = 'entity_id not in (select entity_id from pending_changes)';
+
 /** Deletes the rows of all files that no queued change needs, and returns their paths. */
 export function deleteSentFileRows(transaction: Transaction): Promise<string[]> {
-  return deleteRows(transaction, 'entity_id not in (select entity_id from pending_changes)', []);
+  return deleteRows(transaction, IS_SENT, []);
+}
+
+/** As deleteSentFileRows, for the files of `appraisalIds` only. */
+export function deleteAppraisalFileRows(
+  transaction: Transaction,
+  appraisalIds: string[],
+): Promise<string[]> {
+  return deleteRows(transaction, `appraisal_id in ${JSON_LIST} and ${IS_SENT}`, [
+    JSON.stringify(appraisalIds),
+  ]);
 }
 
 export async function deleteFiles(fileStore: FileStore, relativePaths: string[]): Promise<void> {

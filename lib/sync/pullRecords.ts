@@ -12,6 +12,7 @@ import {
   storeSummary,
 } from '../database/appraisalWrites';
 import { JSON_LIST, type Transaction } from '../database/localDatabase';
+import { deleteAppraisalFileRows, deleteFiles } from '../files/localFiles';
 import type { UserContext } from '../session/userContext';
 import { pullMissingTemplates } from './pullTemplates';
 import { keepLostEdits } from './restoredRecords';
@@ -19,16 +20,20 @@ import { keepLostEdits } from './restoredRecords';
 // Small enough for one response within the timeout on a slow link, and for a short write lock.
 const PULL_BATCH_SIZE = 50;
 
-/** `knownVersion` was stored before the request, so a different record that is no newer is a restore. */
+type Revision = Pick<AppraisalRecord, 'id' | 'version' | 'revisionId'>;
+
+/** `knownRevision` was stored before the request, so a different record that is no newer is a restore. */
 async function storePulledRecord(
   transaction: Transaction,
   context: UserContext,
   record: AppraisalRecord,
-  knownVersion: number | undefined,
+  knownRevision: Revision | undefined,
 ): Promise<void> {
   const local = await readServerRecord(transaction, record.id);
   const isRestored =
-    record.version <= (knownVersion ?? 0) && record.revisionId !== local?.revisionId;
+    knownRevision !== undefined &&
+    record.version <= knownRevision.version &&
+    record.revisionId !== knownRevision.revisionId;
   if (isRestored && local?.view === 'full' && record.view === 'full') {
     await keepLostEdits(transaction, context, local, record);
   }
@@ -36,24 +41,41 @@ async function storePulledRecord(
   await replaceServerRecord(transaction, context.user, newestRecord);
 }
 
+/** Deletes the phone's copy of each of `ids` and its files, except those of queued changes. */
+export async function removeAppraisals(
+  { database, services }: UserContext,
+  ids: string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  const obsoletePaths = await database.transaction(async (transaction) => {
+    for (const id of ids) await removeAppraisal(transaction, id);
+    return deleteAppraisalFileRows(transaction, ids);
+  });
+  await deleteFiles(services.fileStore, obsoletePaths);
+}
+
 async function pullBatch(context: UserContext, ids: string[]): Promise<void> {
   const { api, database } = context;
-  const wholeRows = await database.getAll<{ id: string; version: number }>(
-    `select id, version from appraisal_records where id in ${JSON_LIST}`,
+  const wholeRows = await database.getAll<Revision>(
+    `select id, version, record_json ->> 'revisionId' as revisionId
+     from appraisal_records where id in ${JSON_LIST}`,
     [JSON.stringify(ids)],
   );
-  const knownVersions = new Map(wholeRows.map((row) => [row.id, row.version]));
-  const body = { ids, wholeIds: [...knownVersions.keys()] } satisfies RequestBody<'/sync/records'>;
+  const knownRevisions = new Map(wholeRows.map((row) => [row.id, row]));
+  const body = { ids, wholeIds: [...knownRevisions.keys()] } satisfies RequestBody<'/sync/records'>;
   const { records, summaries } = await api.post('/sync/records', body, pulledRecordsSchema);
   await pullMissingTemplates(context, records);
   const receivedIds = new Set([...records, ...summaries].map((item) => item.id));
   await database.transaction(async (transaction) => {
     for (const record of records) {
-      await storePulledRecord(transaction, context, record, knownVersions.get(record.id));
+      await storePulledRecord(transaction, context, record, knownRevisions.get(record.id));
     }
     for (const summary of summaries) await storeSummary(transaction, summary);
-    for (const id of ids) if (!receivedIds.has(id)) await removeAppraisal(transaction, id);
   });
+  await removeAppraisals(
+    context,
+    ids.filter((id) => !receivedIds.has(id)),
+  );
 }
 
 /** Replaces the local copy of each of `ids`, and removes those that have left the user's scope. */
@@ -78,7 +100,7 @@ export async function fetchAppraisal(context: UserContext, id: string): Promise<
     return true;
   } catch (error) {
     if (!hasErrorCode(error, 'not_found') && !hasErrorCode(error, 'invalid_request')) throw error;
-    await database.transaction((transaction) => removeAppraisal(transaction, id));
+    await removeAppraisals(context, [id]);
     return false;
   }
 }

@@ -1,8 +1,7 @@
 import { manifestSchema, monthRevisionsSchema } from '../api/syncSchemas';
-import { removeAppraisal } from '../database/appraisalWrites';
 import type { Reader } from '../database/localDatabase';
 import type { UserContext } from '../session/userContext';
-import { pullRecords } from './pullRecords';
+import { pullRecords, removeAppraisals } from './pullRecords';
 import type { DownloadProgress } from './syncState';
 
 export interface ManifestComparison {
@@ -39,7 +38,8 @@ export async function compareManifest({
 }
 
 /** Removes the month's appraisals that the server no longer lists; returns the ids that differ. */
-async function compareMonth({ api, database }: UserContext, month: string): Promise<string[]> {
+async function compareMonth(context: UserContext, month: string): Promise<string[]> {
+  const { api, database } = context;
   // Read before the request, so that an appraisal stored meanwhile is not taken for a removed one.
   const localRows = await database.getAll<{ id: string; revision_id: number }>(
     'select id, revision_id from appraisal_summaries where created_month = ?',
@@ -47,9 +47,8 @@ async function compareMonth({ api, database }: UserContext, month: string): Prom
   );
   const { revisions } = await api.get(`/sync/manifest/${month}`, monthRevisionsSchema);
   const serverIds = new Set(revisions.map((revision) => revision.id));
-  await database.transaction(async (transaction) => {
-    for (const { id } of localRows) if (!serverIds.has(id)) await removeAppraisal(transaction, id);
-  });
+  const removedIds = localRows.map((row) => row.id).filter((id) => !serverIds.has(id));
+  await removeAppraisals(context, removedIds);
   const localRevisionIds = new Map(localRows.map((row) => [row.id, row.revision_id]));
   return revisions
     .filter(({ id, revisionId }) => localRevisionIds.get(id) !== revisionId)
