@@ -66,7 +66,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       if (!hasErrorCode(error, 'invalid_token')) throw error;
     }
     await tokenMutex.runExclusive(async () => {
-      if (tokens === usedTokens) await storeTokens(await requestRefresh(http, tokens));
+      if (tokens === usedTokens)
+        await storeTokens(await requestRefresh(http, tokens, lifetime.signal));
     });
     return sendWithToken(config);
   }
@@ -82,7 +83,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     changePassword: (passwords) =>
       reportExpiry(
         tokenMutex.runExclusive(async () => {
-          await storeTokens(await requestRefresh(http, tokens));
+          await storeTokens(await requestRefresh(http, tokens, lifetime.signal));
           await storeTokens(await requestPasswordChange(http, tokens, passwords));
         }),
       ),

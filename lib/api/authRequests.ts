@@ -42,9 +42,10 @@ export async function requestLogin(
 export async function requestRefresh(
   http: HttpSettings,
   { refreshToken }: Tokens,
+  signal: AbortSignal,
 ): Promise<Tokens> {
   const data = { refreshToken } satisfies RequestBody<'/auth/refresh'>;
-  const response = await sendRequest(http, { method: 'post', url: '/auth/refresh', data });
+  const response = await sendRequest(http, { method: 'post', url: '/auth/refresh', data, signal });
   return parseResponse(tokensSchema, response);
 }
 

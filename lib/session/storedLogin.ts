@@ -4,7 +4,7 @@ import {
   userProfileSchema,
   type Credentials,
 } from '../api/authRequests';
-import { cleanUpFiles } from '../files/cleanUp';
+import { deleteAllUnreferencedFiles } from '../files/cleanUp';
 import { deleteFiles, deleteSentFileRows } from '../files/localFiles';
 import type { CoreServices } from '../services';
 import { disconnectSession, type Login, type UserSession } from './userSession';
@@ -47,7 +47,9 @@ export async function signIn(services: LoginServices, credentials: Credentials):
 async function purgeSyncedData({ database, services }: UserSession): Promise<void> {
   const obsoletePaths = await database.transaction(async (transaction) => {
     for (const table of CACHE_TABLES) await transaction.run(`delete from ${table}`);
-    await transaction.run(`delete from settings where key not in ('deviceId', 'serverClock')`);
+    await transaction.run(
+      `delete from settings where key not in ('deviceId', 'serverClock') and key not glob 'pinDraft:*'`,
+    );
     return deleteSentFileRows(transaction);
   });
   await deleteFiles(services.fileStore, obsoletePaths);
@@ -64,7 +66,7 @@ export async function signOut(session: UserSession): Promise<void> {
   if (tokens) requestLogout(services.http, tokens).catch(() => undefined);
   try {
     await purgeSyncedData(session);
-    await cleanUpFiles(session);
+    await deleteAllUnreferencedFiles(session);
   } finally {
     await session.database.close();
   }
