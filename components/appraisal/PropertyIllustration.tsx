@@ -8,7 +8,7 @@ import type { PropertyType } from '@domain/appraisal';
 
 const ILLUSTRATION_COLORS = {
   light: { sky: '#E6E3DA', ground: '#C9C5B8', wall: '#FBFAF7', trim: '#ABA697', roof: '#6B675B' },
-  dark: { sky: '#33312D', ground: '#46433D', wall: '#A8A498', trim: '#66625A', roof: '#1C1B19' },
+  dark: { sky: '#33312D', ground: '#46433D', wall: '#B9B5A9', trim: '#5C5951', roof: '#7F7B70' },
 };
 
 interface Shape {
@@ -36,9 +36,10 @@ const SHAPES: Record<PropertyType, Shape[]> = {
   ],
   land: [
     { color: 'ground', path: 'M0 44q16-17 34-4t38-3v20H0z' },
-    { color: 'wall', path: 'M22 48h32l10 16H9z' },
-    { color: 'roof', path: 'M21 42h2v7h-2zM53 42h2v7h-2zM8 56h2v9H8zM63 56h2v9h-2z' },
-    { color: 'roof', path: 'M37 22h2v34h-2zM39 22l13 5-13 5z' },
+    { color: 'roof', path: 'M53 30h2v16h-2z' },
+    { color: 'trim', path: 'M54 16a9 9 0 1 0 .01 0z' },
+    { color: 'roof', path: 'M4 49h64v2H4zM4 56h64v2H4z' },
+    { color: 'wall', path: 'M8 44h4v19H8zM25 44h4v19h-4zM43 44h4v19h-4zM60 44h4v19h-4z' },
   ],
   commercial: [
     { color: 'wall', path: 'M14 20h44v36H14z' },

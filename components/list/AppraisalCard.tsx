@@ -95,17 +95,22 @@ function AppraisalCardContent(props: AppraisalCardProps): ReactNode {
           <AppText variant="cardTitle" numberOfLines={3}>
             <HighlightedText text={appraisal.address} ranges={highlights.address} />
           </AppText>
-          <AppText variant="meta" color="secondaryText" numberOfLines={2}>
-            <HighlightedText text={appraisal.clientName} ranges={highlights.clientName} />
-            {appraisal.locality && ' · '}
-            <HighlightedText text={appraisal.locality ?? ''} ranges={highlights.locality} />
-          </AppText>
+          <View style={styles.clientRow}>
+            <AppText variant="meta" color="secondaryText" numberOfLines={2} style={styles.flexible}>
+              <HighlightedText text={appraisal.clientName} ranges={highlights.clientName} />
+              {appraisal.locality && ' · '}
+              <HighlightedText text={appraisal.locality ?? ''} ranges={highlights.locality} />
+            </AppText>
+            {isLocalResult && (
+              <Badge tone="warning" icon="phone-portrait-outline" label={t('card.local')} />
+            )}
+          </View>
           <MatchedIdentifiers appraisal={appraisal} highlights={highlights} />
         </View>
       </View>
       {isTracking ? <StageProgress appraisal={appraisal} /> : <Divider />}
       <View style={styles.footer}>
-        <AppText variant="meta" color="secondaryText" style={styles.origin}>
+        <AppText variant="meta" color="secondaryText" style={styles.flexible}>
           {`${propertyTypeName} · ${isTracking ? appraisal.appraiserName : appraisal.bankName}`}
         </AppText>
         {hasVisit && <VisitMarker appraisal={appraisal} />}
@@ -116,9 +121,6 @@ function AppraisalCardContent(props: AppraisalCardProps): ReactNode {
         />
         {appraisal.hasUnsentChanges && (
           <Badge tone="warning" icon="cloud-upload" label={t('card.unsent')} />
-        )}
-        {isLocalResult && (
-          <Badge tone="warning" icon="phone-portrait-outline" label={t('card.local')} />
         )}
       </View>
     </Card>
@@ -142,6 +144,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  clientRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   shrinkable: { flexShrink: 1 },
   progress: { gap: 6 },
   footer: {
@@ -151,5 +154,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: 6,
   },
-  origin: { flexGrow: 1, flexShrink: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
 });

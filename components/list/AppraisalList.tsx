@@ -11,9 +11,11 @@ import { useListFilters } from '@/hooks/useListFilters';
 import { useManualSync } from '@/hooks/useManualSync';
 import { useNow } from '@/hooks/useNow';
 import { useStatusCounts } from '@/hooks/useStatusCounts';
+import { useThumbnailPrefetch } from '@/hooks/useThumbnailPrefetch';
 import { sumCounts } from '@/lib/database/appraisalList';
 import { getToday } from '@/lib/format/calendarDays';
 import { buildCriteria, countSheetFilters, type ListFilters } from '@/lib/list/filters';
+import { raiseCountsToShown } from '@/lib/list/mergeResults';
 import { addRecentSearch } from '@/lib/list/recentSearches';
 
 import { ActiveFilterChips } from './ActiveFilterChips';
@@ -45,8 +47,10 @@ export function AppraisalList({ variant, onOpen }: AppraisalListProps): ReactNod
   const today = getToday(useNow());
   const criteria = buildCriteria(filters, today);
   const list = useAppraisalList(criteria);
-  const counts = useStatusCounts(criteria);
+  const storedCounts = useStatusCounts(criteria);
+  const counts = storedCounts && raiseCountsToShown(storedCounts, list.items);
   const filterCount = countSheetFilters(filters);
+  useThumbnailPrefetch();
 
   const rememberSearch = useCallback(
     (queryText: string) => {

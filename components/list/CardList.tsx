@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
+import { useIsFocused, useScrollToTop } from 'expo-router';
 import {
   type ReactElement,
   type ReactNode,
@@ -9,11 +9,12 @@ import {
   useRef,
   useState,
 } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
 import { useTheme } from '@/context/ThemeContext';
 import type { AppraisalListState } from '@/hooks/useAppraisalList';
+import { useScrollRestoration } from '@/hooks/useScrollRestoration';
 import type { LocalSummary } from '@/lib/database/appraisals';
 import { buildCardHighlights } from '@/lib/list/cardHighlights';
 import { splitQueryTerms } from '@domain/search/searchQuery';
@@ -40,15 +41,13 @@ export function CardList(props: CardListProps): ReactNode {
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<LocalSummary>>(null);
   const [isAtTop, setIsAtTop] = useState(true);
+  const isFocused = useIsFocused();
+  const { recordPosition, restorePosition } = useScrollRestoration(listRef, list.criteriaKey);
   useScrollToTop(listRef);
 
   const { queryText, sort } = list.shownCriteria;
   const queryTerms = useMemo(() => splitQueryTerms(queryText), [queryText]);
   const isLocalResult = list.isLocalOnly && queryText !== '';
-
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [list.criteriaKey]);
 
   const hasHeader = header !== null;
   useEffect(() => {
@@ -71,34 +70,40 @@ export function CardList(props: CardListProps): ReactNode {
   );
 
   return (
-    <FlashList
-      ref={listRef}
-      testID="appraisal-list"
-      tabIndex={0}
-      data={list.items}
-      renderItem={renderItem}
-      keyExtractor={getItemKey}
-      // At the top a new assignment should appear; further down the visible cards should stay put.
-      maintainVisibleContentPosition={{ disabled: isAtTop }}
-      onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
-      onEndReached={list.loadMore}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={onRefresh}
-          tintColor={colors.secondaryText}
-        />
-      }
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-      ListFooterComponent={<ListFooter list={list} />}
-    />
+    <View style={styles.container} onLayout={restorePosition}>
+      <FlashList
+        ref={listRef}
+        testID="appraisal-list"
+        tabIndex={0}
+        data={list.items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        // At the top a new assignment should appear; further down the visible cards should stay put.
+        maintainVisibleContentPosition={{ disabled: isAtTop }}
+        onScroll={({ nativeEvent }) => {
+          setIsAtTop(nativeEvent.contentOffset.y <= 0);
+          recordPosition();
+        }}
+        onEndReached={isFocused ? list.loadMore : undefined}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            tintColor={colors.secondaryText}
+          />
+        }
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={<ListFooter list={list} />}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: { paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
 });

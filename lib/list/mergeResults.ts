@@ -1,6 +1,7 @@
 import type { AppraisalSummary } from '@domain/appraisal';
 import { sortAppraisals, type ListSort } from '@domain/appraisalList';
 
+import type { StatusCounts } from '../database/appraisalList';
 import type { LocalSummary } from '../database/appraisals';
 
 export interface ServerResult {
@@ -41,4 +42,18 @@ export function mergeResults(
     }
   }
   return sortAppraisals([...itemsById.values()], sort);
+}
+
+/** The phone's counts miss the rows that only the server has; no count is lower than the rows shown. */
+export function raiseCountsToShown(
+  counts: StatusCounts,
+  shownItems: AppraisalSummary[],
+): StatusCounts {
+  const shownCounts: StatusCounts = {};
+  const raisedCounts = { ...counts };
+  for (const { status } of shownItems) {
+    shownCounts[status] = (shownCounts[status] ?? 0) + 1;
+    raisedCounts[status] = Math.max(counts[status] ?? 0, shownCounts[status]);
+  }
+  return raisedCounts;
 }
