@@ -72,6 +72,8 @@ export async function openLocalDatabase(
 ): Promise<LocalDatabase> {
   const connection = await sqlite.open(name);
   await connection.execute('pragma journal_mode = wal; pragma synchronous = full');
+  // 16 MiB. The list's index outgrows the default 2 MiB at about 7,000 appraisals.
+  await connection.execute('pragma cache_size = -16384');
   await migrateDatabase(connection);
 
   const mutex = new Mutex();
