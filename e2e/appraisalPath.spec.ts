@@ -127,7 +127,7 @@ test('an imported assignment goes from assigned to delivered, with its field wor
 
   await test.step('the appraiser opens the notification, corrects the form and resubmits', async () => {
     await submitSignIn(page, appraiser);
-    await pressButton(page, /^Notifications, \d unread/);
+    await pressButton(page, /^Notifications, \d+ unread/);
     await pressButton(page, /Appraisal returned/);
     await expect(
       page.getByRole('button', { name: new RegExp(`Returned by.*${RETURN_COMMENT}`) }),

@@ -39,11 +39,11 @@ export function Inbox(): ReactNode {
   const syncErrorCode = useSyncState((state) => (state.isSyncing ? null : state.errorCode));
   const openNotification = useOpenNotification();
   const reportAction = useReportedAction();
-  const refresh = (): void => void syncNow();
+  const refreshInbox = (): void => void syncNow();
 
-  if (readError) return <ErrorState message={describeError(readError)} onRetry={refresh} />;
+  if (readError) return <ErrorState message={describeError(readError)} onRetry={refreshInbox} />;
   if (notifications === null && syncErrorCode) {
-    return <ErrorState message={describeErrorCode(syncErrorCode)} onRetry={refresh} />;
+    return <ErrorState message={describeErrorCode(syncErrorCode)} onRetry={refreshInbox} />;
   }
   if (!notifications) {
     return (
@@ -80,7 +80,7 @@ export function Inbox(): ReactNode {
         icon="notifications-off"
         title={t('emptyTitle')}
         message={t('emptyMessage')}
-        action={{ label: t('refresh'), icon: 'refresh', onPress: refresh }}
+        action={{ label: t('refresh'), icon: 'refresh', onPress: refreshInbox }}
       />
     );
   }
@@ -91,7 +91,7 @@ export function Inbox(): ReactNode {
       keyExtractor={(item) => item.id}
       renderItem={renderRow}
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshInbox}
       onEndReached={loadOlder}
       // By default a new notification would be inserted above the visible area.
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: SPACING.xxl }}

@@ -21,7 +21,7 @@ export function ReportView({ summary }: { summary: LocalSummary }): ReactNode {
   const reportAction = useReportedAction();
   const report = useReportFile(summary);
   const uri = report.data && fileStore.getUri(report.data.relativePath);
-  const retry = (): void => void report.refetch();
+  const retryDownload = (): void => void report.refetch();
 
   function renderNotice(): ReactNode {
     if (report.data?.isOutdated) {
@@ -31,7 +31,7 @@ export function ReportView({ summary }: { summary: LocalSummary }): ReactNode {
           tone="warning"
           icon="cloud-offline"
           message={t('outdatedCopy')}
-          action={{ label: t('common:actions.retry'), onPress: retry }}
+          action={{ label: t('common:actions.retry'), onPress: retryDownload }}
         />
       );
     }
@@ -61,7 +61,7 @@ export function ReportView({ summary }: { summary: LocalSummary }): ReactNode {
         (report.isFetching ? (
           <ReportSkeleton />
         ) : (
-          <ReportError error={report.error} onRetry={retry} />
+          <ReportError error={report.error} onRetry={retryDownload} />
         ))}
     </Screen>
   );

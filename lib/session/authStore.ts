@@ -50,13 +50,16 @@ export function createAuthStore(services: CoreServices): AuthStore {
     listeners.forEach((listener) => listener());
   }
 
-  function endSession(close: (session: UserSession) => Promise<void>, values = {}): Promise<void> {
+  function endSession(
+    closeSession: (session: UserSession) => Promise<void>,
+    values = {},
+  ): Promise<void> {
     return mutex.runExclusive(async () => {
       const { user, session, queryClient } = state;
       if (!user || !session) return;
       updateState({ ...values, user: null });
       try {
-        await close(session);
+        await closeSession(session);
       } finally {
         queryClient.clear();
       }
@@ -65,11 +68,11 @@ export function createAuthStore(services: CoreServices): AuthStore {
 
   /** The queue and the cache stay, and are there again when the same user signs in. */
   function expireSession(expiredEmail: string): void {
-    const close = async (session: UserSession): Promise<void> => {
+    const closeSession = async (session: UserSession): Promise<void> => {
       await closeUserSession(session);
       await clearStoredLogin(services);
     };
-    endSession(close, { expiredEmail }).catch(reportFatalError);
+    endSession(closeSession, { expiredEmail }).catch(reportFatalError);
   }
 
   function reportFatalError(fatalError: unknown): void {

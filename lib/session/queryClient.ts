@@ -22,10 +22,10 @@ export function createQueryClient(): QueryClient {
 /** Runs a query again after each commit that marks one of its `meta.topics`. */
 export function invalidateOnCommit(queryClient: QueryClient, database: LocalDatabase): void {
   database.subscribe((topics) => {
-    const predicate = (query: Query): boolean =>
+    const isAffected = (query: Query): boolean =>
       query.meta?.topics.some((topic) => topics.has(topic)) ?? false;
     // Invalidation alone joins a first read that is still running, which may predate the commit.
-    void queryClient.cancelQueries({ predicate });
-    void queryClient.invalidateQueries({ predicate });
+    void queryClient.cancelQueries({ predicate: isAffected });
+    void queryClient.invalidateQueries({ predicate: isAffected });
   });
 }

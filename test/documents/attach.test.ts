@@ -23,18 +23,21 @@ describe('stageFiles', () => {
     ['file_truncated', () => createPdf().subarray(0, 1500)],
     ['unsupported_file_type', () => Buffer.from('PK\u0003\u0004word/document.xml')],
   ])('keeps only the good file when another in the selection is %s', async (code, createBytes) => {
-    const { stage, phone } = await openAppraiserPhone();
+    const { stageContents, phone } = await openAppraiserPhone();
 
-    const { files, refusals } = await stage([createBytes(), createPdf()]);
+    const { files, refusals } = await stageContents([createBytes(), createPdf()]);
 
     expect(refusals).toMatchObject([{ code }]);
     expect(listStoredFiles(phone)).toEqual([files[0]!.id]);
   });
 
   it('converts the file to JPEG when it is HEIC', async () => {
-    const { stage } = await openAppraiserPhone();
+    const { stageContents } = await openAppraiserPhone();
 
-    const { files } = await stage([Buffer.from('\0\0\0\u0018ftypheic\0\0\0\0')], 'IMG_0042.HEIC');
+    const { files } = await stageContents(
+      [Buffer.from('\0\0\0\u0018ftypheic\0\0\0\0')],
+      'IMG_0042.HEIC',
+    );
 
     expect(files).toMatchObject([
       { fileName: 'IMG_0042.jpg', mimeType: 'image/jpeg', sizeBytes: JPEG.length },
@@ -42,28 +45,28 @@ describe('stageFiles', () => {
   });
 
   it('refuses the remaining files when the document count reaches its limit', async () => {
-    const { stage, phone } = await openAppraiserPhone();
+    const { stageContents, phone } = await openAppraiserPhone();
 
-    const { refusals } = await stage([createPdf(), createPdf()], 'a.pdf', 1);
+    const { refusals } = await stageContents([createPdf(), createPdf()], 'a.pdf', 1);
 
     expect(refusals).toMatchObject([{ code: 'too_many_documents' }]);
     expect(listStoredFiles(phone)).toHaveLength(1);
   });
 
   it('reports storage_full and leaves no copy when the disk fills during the copy', async () => {
-    const { stage, phone } = await openAppraiserPhone();
+    const { stageContents, phone } = await openAppraiserPhone();
     jest.spyOn(phone.services.fileStore, 'importFile').mockRejectedValue(DISK_FULL_ERROR);
 
-    const { refusals } = await stage([createPdf()]);
+    const { refusals } = await stageContents([createPdf()]);
 
     expect(refusals).toMatchObject([{ code: 'storage_full' }]);
     expect(listStoredFiles(phone)).toEqual([]);
   });
 
   it('marks only the later file as a duplicate when a selection holds the same bytes twice', async () => {
-    const { stage } = await openAppraiserPhone();
+    const { stageContents } = await openAppraiserPhone();
 
-    const { files } = await stage([JPEG, createPdf(), JPEG], 'a');
+    const { files } = await stageContents([JPEG, createPdf(), JPEG], 'a');
 
     expect(files.map((file) => findDuplicateName(file, files, []))).toEqual([
       undefined,
@@ -75,12 +78,12 @@ describe('stageFiles', () => {
 
 describe('attachDocuments', () => {
   it('leaves the queue intact when SQLite runs out of space', async () => {
-    const { attach, session, phone } = await openAppraiserPhone();
+    const { attachBytes, session, phone } = await openAppraiserPhone();
     const connection = [...phone.sqliteConnections.values()][0]!;
     connection.pragma(`max_page_count = ${connection.pragma('page_count', { simple: true })}`);
     const attachedIds: string[] = [];
     async function attachUntilFailure(): Promise<never> {
-      for (;;) attachedIds.push((await attach(createPdf())).id);
+      for (;;) attachedIds.push((await attachBytes(createPdf())).id);
     }
 
     const errorCode = await attachUntilFailure().catch(getErrorCode);
@@ -92,9 +95,10 @@ describe('attachDocuments', () => {
   });
 
   it('starts the replacement unreviewed when the old document was flagged', async () => {
-    const { attach, sync, session, appraiser, specialist, appraisal } = await openAppraiserPhone();
-    const { id } = await attach(createPdf());
-    await sync();
+    const { attachBytes, syncNow, session, appraiser, specialist, appraisal } =
+      await openAppraiserPhone();
+    const { id } = await attachBytes(createPdf());
+    await syncNow();
     await fixtures.completeFieldWork(appraiser, appraisal.id);
     await fixtures.applyTransition(appraiser, appraisal.id, 'submit');
     const payload = { reviewStatus: 'flagged' as const, reviewNote: 'Illegible', reviewRound: 1 };
@@ -102,10 +106,10 @@ describe('attachDocuments', () => {
       { entity: 'documentReview', op: 'upsert', entityId: id, payload },
     ]);
     await fixtures.applyTransition(specialist, appraisal.id, 'return');
-    await sync();
+    await syncNow();
 
-    const replacement = await attach(createPdf(), id);
-    await sync();
+    const replacement = await attachBytes(createPdf(), id);
+    await syncNow();
 
     expect(await readDocuments(session, appraisal.id)).toMatchObject([
       { id: replacement.id, flagged: false, reviewNote: null, remoteKey: expect.any(String) },
@@ -115,9 +119,9 @@ describe('attachDocuments', () => {
 
 describe('file clean-up', () => {
   it('deletes a staged file at the next launch when it was never attached', async () => {
-    const { stage, attach, session, phone, appraiser } = await openAppraiserPhone();
-    const attachment = await attach(createPdf());
-    await stage([createPdf()]);
+    const { stageContents, attachBytes, session, phone, appraiser } = await openAppraiserPhone();
+    const attachment = await attachBytes(createPdf());
+    await stageContents([createPdf()]);
     await closeUserSession(session);
 
     await openTestSession(appraiser, phone);
@@ -126,10 +130,10 @@ describe('file clean-up', () => {
   });
 
   it('keeps only unsent files when the user signs out', async () => {
-    const { attach, sync, session, phone } = await openAppraiserPhone();
-    await attach(createPdf());
-    await sync();
-    const unsent = await attach(createPdf());
+    const { attachBytes, syncNow, session, phone } = await openAppraiserPhone();
+    await attachBytes(createPdf());
+    await syncNow();
+    const unsent = await attachBytes(createPdf());
     await phone.services.fileStore.writeBytes(
       `users/${session.user.id}/share/Escritura.pdf`,
       createPdf(),

@@ -55,7 +55,7 @@ async function openScanner() {
     return documents.map(({ id }) => readStoredFile(phone, getDocumentPath(session.user.id, id)));
   }
 
-  const save = async () => saveScan(session, await getDraft(), 'Escritura');
+  const saveDraft = async () => saveScan(session, await getDraft(), 'Escritura');
   return {
     ...appraiserPhone,
     context,
@@ -64,7 +64,7 @@ async function openScanner() {
     getDraft,
     takePage,
     readPdfs,
-    save,
+    saveDraft,
   };
 }
 
@@ -73,7 +73,7 @@ function listPageLabels(pdf: Buffer) {
 }
 
 it('saves the pages in their final order when some were retaken, moved and removed', async () => {
-  const { session, appraisal, takePage, getDraft, save, readPdfs } = await openScanner();
+  const { session, appraisal, takePage, getDraft, saveDraft, readPdfs } = await openScanner();
   for (const label of ['a', 'blurred', 'blank', 'c']) await takePage(createPageJpeg(label));
   const [, blurred, blank, last] = (await getDraft()).pages;
   await takePage(createPageJpeg('b'), blurred!.id);
@@ -81,17 +81,17 @@ it('saves the pages in their final order when some were retaken, moved and remov
     pages: movePage(pages, last!.id, 0).filter((page) => page.id !== blank!.id),
   }));
 
-  await save();
+  await saveDraft();
 
   expect((await readPdfs()).map(listPageLabels)).toEqual([['c', 'a', 'b']]);
 });
 
 it('sends one PDF of 12 pages and keeps no page file when the scan is saved', async () => {
-  const { phone, appraisal, takePage, save, sync, readPdfs } = await openScanner();
+  const { phone, appraisal, takePage, saveDraft, syncNow, readPdfs } = await openScanner();
   for (let index = 0; index < 12; index += 1) await takePage(JPEG);
 
-  await save();
-  await sync();
+  await saveDraft();
+  await syncNow();
 
   const [pdf] = await readPdfs();
   expect((await PDFDocument.load(new Uint8Array(pdf!))).getPageCount()).toBe(12);
@@ -102,10 +102,10 @@ it('sends one PDF of 12 pages and keeps no page file when the scan is saved', as
 });
 
 it('splits the pages into PDFs within the limit when the scan is over it', async () => {
-  const { takePage, save, readPdfs } = await openScanner();
+  const { takePage, saveDraft, readPdfs } = await openScanner();
   for (const label of ['a', 'b', 'c']) await takePage(createPageJpeg(label, MAX_FILE_BYTES / 3));
 
-  await save();
+  await saveDraft();
 
   const pdfs = await readPdfs();
   expect(pdfs.map(listPageLabels)).toEqual([['a', 'b'], ['c']]);
@@ -121,11 +121,11 @@ it.each([1, 100])('never underestimates the size when the scan has %i pages', as
 });
 
 it('keeps every page when the disk fills while the PDF is written', async () => {
-  const { phone, takePage, save, getDraft, readPdfs } = await openScanner();
+  const { phone, takePage, saveDraft, getDraft, readPdfs } = await openScanner();
   await takePage(JPEG);
   jest.spyOn(phone.services.fileStore, 'writeBytes').mockRejectedValueOnce(DISK_FULL_ERROR);
 
-  await expect(save()).rejects.toBe(DISK_FULL_ERROR);
+  await expect(saveDraft()).rejects.toBe(DISK_FULL_ERROR);
 
   expect(readStoredFile(phone, (await getDraft()).pages[0]!.relativePath)).toEqual(JPEG);
   expect(await readPdfs()).toEqual([]);

@@ -67,16 +67,16 @@ export async function openAppraiserPhone() {
   const { session, phone } = testSession;
   const services = { ...phone.services, imageProcessor: createImageProcessor(phone) };
 
-  function stage(contents: Uint8Array[], name = 'Escritura.pdf', maxCount = 50) {
+  function stageContents(contents: Uint8Array[], name = 'Escritura.pdf', maxCount = 50) {
     const pickedFiles = contents.map((bytes) => ({ uri: createTemporaryFile(phone, bytes), name }));
     return stageFiles(services, session.user.id, pickedFiles, maxCount);
   }
 
-  async function attach(bytes: Uint8Array, replacedDocumentId?: string) {
-    const attachment = { ...(await stage([bytes])).files[0]!, docType: 'deed' as const };
+  async function attachBytes(bytes: Uint8Array, replacedDocumentId?: string) {
+    const attachment = { ...(await stageContents([bytes])).files[0]!, docType: 'deed' as const };
     await attachDocuments(session, scenario.appraisal.id, [attachment], { replacedDocumentId });
     return attachment;
   }
 
-  return { ...scenario, ...testSession, services, stage, attach };
+  return { ...scenario, ...testSession, services, stageContents, attachBytes };
 }

@@ -27,11 +27,11 @@ function countMediaRequests(phone: TestPhone) {
 
 /** Drops the connection during the given one-based media requests. */
 function disconnectDuring(phone: TestPhone, requestNumbers: number[]) {
-  phone.network.interceptor = async (request, forward) => {
+  phone.network.interceptor = async (request, forwardRequest) => {
     const isDropped =
       request.url!.startsWith('/media') && requestNumbers.includes(countMediaRequests(phone));
     if (isDropped) throw createNetworkError(request);
-    return forward();
+    return forwardRequest();
   };
 }
 
@@ -43,52 +43,55 @@ async function openSpecialistPhone({ specialist, appraisal }: AppraiserPhone) {
     entityId: document!.id,
     remoteKey: document!.remoteKey,
   };
-  const download = async (variant: 'original' | 'thumbnail' = 'original') =>
+  const downloadDocument = async (variant: 'original' | 'thumbnail' = 'original') =>
     readStoredFile(phone, await getMediaFile(session, reference, variant));
-  return { session, phone, download };
+  return { session, phone, downloadDocument };
 }
 
 async function openSpecialistPhoneWithFile(bytes: Uint8Array) {
   const appraiserPhone = await openAppraiserPhone();
-  await appraiserPhone.attach(bytes);
-  await appraiserPhone.sync();
+  await appraiserPhone.attachBytes(bytes);
+  await appraiserPhone.syncNow();
   return openSpecialistPhone(appraiserPhone);
 }
 
 describe('upload', () => {
   it('resumes 20 MB after the last stored part when the connection drops twice', async () => {
     const appraiserPhone = await openAppraiserPhone();
-    const { attach, sync, phone } = appraiserPhone;
+    const { attachBytes, syncNow, phone } = appraiserPhone;
     const pdf = createPdf(MAX_FILE_BYTES);
-    await attach(pdf);
+    await attachBytes(pdf);
     disconnectDuring(phone, [11, 30]);
 
-    for (let cycle = 0; cycle < 3; cycle += 1) await sync();
+    for (let cycle = 0; cycle < 3; cycle += 1) await syncNow();
 
     expect(countMediaRequests(phone)).toBe(MAX_FILE_BYTES / FILE_PART_BYTES + 2);
-    expect((await (await openSpecialistPhone(appraiserPhone)).download()).equals(pdf)).toBe(true);
+    expect((await (await openSpecialistPhone(appraiserPhone)).downloadDocument()).equals(pdf)).toBe(
+      true,
+    );
   });
 
   it('gives a part more time than it needs when the link carries 256 kbit/s', async () => {
-    const { attach, sync, phone } = await openAppraiserPhone();
-    await attach(createPdf(FILE_PART_BYTES));
+    const { attachBytes, syncNow, phone } = await openAppraiserPhone();
+    await attachBytes(createPdf(FILE_PART_BYTES));
     const timeoutsMs: (number | undefined)[] = [];
-    phone.network.interceptor = (request, forward) => {
+    phone.network.interceptor = (request, forwardRequest) => {
       if (request.url === '/media') timeoutsMs.push(request.timeout);
-      return forward();
+      return forwardRequest();
     };
 
-    await sync();
+    await syncNow();
 
     expect(timeoutsMs).toEqual([FILE_PART_TIMEOUT_MS]);
     expect(FILE_PART_TIMEOUT_MS).toBeGreaterThan((3 * FILE_PART_BYTES * 8) / 256);
   });
 
   it('resumes after the last stored part when the app restarts', async () => {
-    const { attach, sync, session, phone, appraiser, appraisal } = await openAppraiserPhone();
-    await attach(createPdf(4 * FILE_PART_BYTES));
+    const { attachBytes, syncNow, session, phone, appraiser, appraisal } =
+      await openAppraiserPhone();
+    await attachBytes(createPdf(4 * FILE_PART_BYTES));
     disconnectDuring(phone, [3]);
-    await sync();
+    await syncNow();
     await closeUserSession(session);
 
     await openTestSession(appraiser, phone);
@@ -98,21 +101,21 @@ describe('upload', () => {
   });
 
   it('starts again from the first part when the server no longer has the earlier ones', async () => {
-    const { attach, sync, session, appraisal } = await openAppraiserPhone();
-    await attach(createPdf(2 * FILE_PART_BYTES));
+    const { attachBytes, syncNow, session, appraisal } = await openAppraiserPhone();
+    await attachBytes(createPdf(2 * FILE_PART_BYTES));
     await session.database.transaction((transaction) =>
       transaction.run('update local_files set uploaded_bytes = ?', [FILE_PART_BYTES]),
     );
 
-    await sync();
+    await syncNow();
 
     expect((await fixtures.getAppraisal(appraisal.id)).documents).toHaveLength(1);
   });
 
   it('displays and sends a pending file when the cache is purged and the document directory moves', async () => {
-    const { attach, sync, session, phone, appraisal } = await openAppraiserPhone();
+    const { attachBytes, syncNow, session, phone, appraisal } = await openAppraiserPhone();
     const pdf = createPdf();
-    const { id } = await attach(pdf);
+    const { id } = await attachBytes(pdf);
     const { directories } = phone;
     fs.rmSync(directories.cache, { recursive: true });
     fs.renameSync(directories.documents, `${directories.documents}-updated`);
@@ -123,7 +126,7 @@ describe('upload', () => {
       { appraisalId: appraisal.id, entityId: id, remoteKey: null },
       'original',
     );
-    await sync();
+    await syncNow();
 
     expect(readStoredFile(phone, relativePath)).toEqual(pdf);
     expect(await listQueue(session.database)).toEqual([]);
@@ -133,19 +136,19 @@ describe('upload', () => {
 describe('download', () => {
   it('resumes after the last stored part when the connection drops', async () => {
     const pdf = createPdf(3 * FILE_PART_BYTES + 5);
-    const { phone, download } = await openSpecialistPhoneWithFile(pdf);
+    const { phone, downloadDocument } = await openSpecialistPhoneWithFile(pdf);
     disconnectDuring(phone, [3]);
-    await expect(download()).rejects.toMatchObject({ code: 'network_error' });
+    await expect(downloadDocument()).rejects.toMatchObject({ code: 'network_error' });
 
-    expect((await download()).equals(pdf)).toBe(true);
+    expect((await downloadDocument()).equals(pdf)).toBe(true);
     expect(countMediaRequests(phone)).toBe(5);
   });
 
   it('requests each part once when two callers want the same file', async () => {
     const pdf = createPdf(2 * FILE_PART_BYTES);
-    const { phone, download } = await openSpecialistPhoneWithFile(pdf);
+    const { phone, downloadDocument } = await openSpecialistPhoneWithFile(pdf);
 
-    const copies = await Promise.all([download(), download()]);
+    const copies = await Promise.all([downloadDocument(), downloadDocument()]);
 
     expect(copies.map((copy) => copy.equals(pdf))).toEqual([true, true]);
     expect(countMediaRequests(phone)).toBe(2);
@@ -154,42 +157,42 @@ describe('download', () => {
   it.each(['original', 'thumbnail'] as const)(
     'opens the %s offline when it was opened before',
     async (variant) => {
-      const { phone, download } = await openSpecialistPhoneWithFile(JPEG);
-      const bytes = await download(variant);
+      const { phone, downloadDocument } = await openSpecialistPhoneWithFile(JPEG);
+      const bytes = await downloadDocument(variant);
       phone.network.isOnline = false;
 
-      expect(await download(variant)).toEqual(bytes);
+      expect(await downloadDocument(variant)).toEqual(bytes);
     },
   );
 
   it('stores nothing when a captive portal answers 200 with HTML', async () => {
-    const { phone, download } = await openSpecialistPhoneWithFile(createPdf());
+    const { phone, downloadDocument } = await openSpecialistPhoneWithFile(createPdf());
     phone.network.interceptor = (request) =>
       respondWith(request, 200, Buffer.from('<html>Wi-Fi</html>'));
 
-    await expect(download()).rejects.toMatchObject({ code: 'invalid_response' });
+    await expect(downloadDocument()).rejects.toMatchObject({ code: 'invalid_response' });
     expect(listStoredFiles(phone)).toEqual([]);
   });
 
   it('downloads again when the cached copy has disappeared', async () => {
     const pdf = createPdf();
-    const { phone, download } = await openSpecialistPhoneWithFile(pdf);
-    await download();
+    const { phone, downloadDocument } = await openSpecialistPhoneWithFile(pdf);
+    await downloadDocument();
     fs.rmSync(phone.directories.documents, { recursive: true });
 
-    expect(await download()).toEqual(pdf);
+    expect(await downloadDocument()).toEqual(pdf);
   });
 });
 
 describe('evictCachedFiles', () => {
   it('deletes the least recently used file when the cache is over its limit', async () => {
-    const { attach, sync, session, phone, appraisal } = await openAppraiserPhone();
+    const { attachBytes, syncNow, session, phone, appraisal } = await openAppraiserPhone();
     const [first, , third] = [
-      await attach(createPdf(1000)),
-      await attach(createPdf(1000)),
-      await attach(createPdf(1000)),
+      await attachBytes(createPdf(1000)),
+      await attachBytes(createPdf(1000)),
+      await attachBytes(createPdf(1000)),
     ];
-    await sync();
+    await syncNow();
     await session.database.transaction((transaction) =>
       transaction.run(`update local_files set last_used_at = '2020-01-01T00:00:00.000Z'`),
     );
@@ -205,11 +208,11 @@ describe('evictCachedFiles', () => {
   });
 
   it('keeps a file when its change is pending or rejected', async () => {
-    const { attach, sync, session, phone, appraisal } = await openAppraiserPhone();
-    await attach(createPdf());
+    const { attachBytes, syncNow, session, phone, appraisal } = await openAppraiserPhone();
+    await attachBytes(createPdf());
     await evictCachedFiles(session, 0);
     await fixtures.cancelAppraisal(appraisal.id);
-    await sync();
+    await syncNow();
 
     await evictCachedFiles(session, 0);
 

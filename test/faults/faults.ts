@@ -21,23 +21,23 @@ const NETWORK_FAULTS: Record<string, NetworkFault> = {
   async dropRequest(_simulation, _device, request) {
     throw createNetworkError(request);
   },
-  async dropResponse(_simulation, _device, request, forward) {
-    await Promise.allSettled([forward()]);
+  async dropResponse(_simulation, _device, request, forwardRequest) {
+    await Promise.allSettled([forwardRequest()]);
     throw createNetworkError(request);
   },
-  async duplicateRequest(_simulation, _device, _request, forward) {
-    const responses = [forward(), forward()];
+  async duplicateRequest(_simulation, _device, _request, forwardRequest) {
+    const responses = [forwardRequest(), forwardRequest()];
     await Promise.allSettled(responses);
     return responses[1]!;
   },
   /** The phone times out; the server receives the request at some later step. */
-  async delayRequest(simulation, _device, request, forward) {
-    simulation.delayedRequests.push(forward);
+  async delayRequest(simulation, _device, request, forwardRequest) {
+    simulation.delayedRequests.push(forwardRequest);
     throw createNetworkError(request);
   },
   /** The user, and another device, act while the response is on its way. */
-  async delayResponse(simulation, device, _request, forward) {
-    const response = forward();
+  async delayResponse(simulation, device, _request, forwardRequest) {
+    const response = forwardRequest();
     await Promise.allSettled([response]);
     await runUserAction(simulation, device);
     const otherDevice = simulation.random.pickItem(simulation.devices);
@@ -45,8 +45,8 @@ const NETWORK_FAULTS: Record<string, NetworkFault> = {
       await syncDevice(simulation, otherDevice);
     return response;
   },
-  async killAppBeforeResponse(_simulation, device, request, forward) {
-    await Promise.allSettled([forward()]);
+  async killAppBeforeResponse(_simulation, device, request, forwardRequest) {
+    await Promise.allSettled([forwardRequest()]);
     device.kill();
     throw createNetworkError(request);
   },
@@ -57,7 +57,7 @@ const NETWORK_FAULTS: Record<string, NetworkFault> = {
 export function createFaultyNetwork(simulation: Simulation, device: SimulatedDevice): Interceptor {
   return async (request) => {
     if (device.isKilled) throw createNetworkError(request);
-    const forward = () =>
+    const forwardRequest = () =>
       httpAdapter({
         ...request,
         baseURL: simulation.server.getBaseUrl(),
@@ -66,18 +66,19 @@ export function createFaultyNetwork(simulation: Simulation, device: SimulatedDev
       });
     const isWrite = ['/sync', '/media', '/auth/refresh'].includes(request.url ?? '');
     const probability = isWrite ? WRITE_FAULT_PROBABILITY : READ_FAULT_PROBABILITY;
-    if (!simulation.areFaultsEnabled || !simulation.random.isChosen(probability)) return forward();
+    if (!simulation.areFaultsEnabled || !simulation.random.isChosen(probability))
+      return forwardRequest();
     const [name, fault] = simulation.random.pickItem(Object.entries(NETWORK_FAULTS));
     simulation.steps.push(`  ${name} on ${device.name}: ${request.url}`);
-    return fault(simulation, device, request, forward);
+    return fault(simulation, device, request, forwardRequest);
   };
 }
 
 export async function deliverDelayedRequest({ delayedRequests, random, steps }: Simulation) {
-  const [forward] = delayedRequests.splice(random.getInteger(delayedRequests.length), 1);
-  if (!forward) return;
+  const [forwardRequest] = delayedRequests.splice(random.getInteger(delayedRequests.length), 1);
+  if (!forwardRequest) return;
   steps.push('a delayed request arrives');
-  await Promise.allSettled([forward()]);
+  await Promise.allSettled([forwardRequest()]);
 }
 
 const SYSTEM_FAULTS: Record<string, (simulation: Simulation, device: SimulatedDevice) => unknown> =

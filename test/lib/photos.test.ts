@@ -10,14 +10,14 @@ jest.mock('react-native', () => ({}));
 
 async function setUpCapture() {
   const { appraiser, appraisal } = await fixtures.createScenario();
-  const { session, phone, sync } = await openTestSession(appraiser);
+  const { session, phone, syncNow } = await openTestSession(appraiser);
   const { services, createPickedImage } = createFakeDeviceServices(phone.directories.cache);
   const context = { ...session, ...services };
   return {
     ...services,
     context,
     phone,
-    sync,
+    syncNow,
     appraisal,
     createPickedImage,
     capture: (origin: string) =>
@@ -110,11 +110,11 @@ it('leaves nothing in the cache directory after a save', async () => {
 });
 
 it('uploads the photo when the cache directory was purged first', async () => {
-  const { capture, phone, sync, appraisal } = await setUpCapture();
+  const { capture, phone, syncNow, appraisal } = await setUpCapture();
   await capture('camera');
 
   rmSync(phone.directories.cache, { recursive: true });
-  await sync();
+  await syncNow();
 
   expect((await fixtures.getAppraisal(appraisal.id)).photos).toMatchObject([
     { remoteKey: expect.any(String) },

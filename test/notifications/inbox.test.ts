@@ -40,69 +40,70 @@ it('pages to the end without changing the unread count', async () => {
 });
 
 it('keeps the older pages when a few notifications arrive', async () => {
-  const { session, sync, addNotifications, listStored, countUnread } = await openInbox(120);
+  const { session, syncNow, addNotifications, listStored, countUnread } = await openInbox(120);
   await fetchOlderNotifications(session);
 
   await addNotifications(3);
-  await sync();
+  await syncNow();
 
   expect([(await listStored()).length, await countUnread()]).toEqual([103, 123]);
 });
 
 it('leaves no gap when more than a page arrives between two syncs', async () => {
-  const { session, sync, addNotifications, listStored } = await openInbox(10);
+  const { session, syncNow, addNotifications, listStored } = await openInbox(10);
 
   await addNotifications(70);
-  await sync();
+  await syncNow();
   await fetchOlderNotifications(session);
 
   expect(await listStored()).toHaveLength(80);
 });
 
 it('sends an offline read mark later, and never counts it as a pending change', async () => {
-  const { session, phone, sync, listStored, countUnread, countUnreadOnServer } = await openInbox(2);
+  const { session, phone, syncNow, listStored, countUnread, countUnreadOnServer } =
+    await openInbox(2);
   phone.network.isOnline = false;
 
   await markNotificationRead(session, (await listStored())[0]!.id);
-  await sync();
+  await syncNow();
   expect([await countUnread(), await countUnreadOnServer()]).toEqual([1, 2]);
   expect((await countQueue(session.database)).pending).toBe(0);
 
   phone.network.isOnline = true;
-  await sync();
+  await syncNow();
   expect([await countUnread(), await countUnreadOnServer()]).toEqual([1, 1]);
 });
 
 it('leaves a later notification unread when all are marked offline', async () => {
-  const { session, sync, addNotifications, countUnread, countUnreadOnServer } =
+  const { session, syncNow, addNotifications, countUnread, countUnreadOnServer } =
     await openInbox(120);
   await addNotifications(1);
 
   await markAllNotificationsRead(session);
   expect(await countUnread()).toBe(0);
 
-  await sync();
+  await syncNow();
   expect([await countUnread(), await countUnreadOnServer()]).toEqual([1, 1]);
 });
 
 it('sends more read marks than one request can carry', async () => {
-  const { session, sync, countUnreadOnServer } = await openInbox(250);
+  const { session, syncNow, countUnreadOnServer } = await openInbox(250);
   for (let pageIndex = 0; pageIndex < 4; pageIndex++) await fetchOlderNotifications(session);
 
   await markAllNotificationsRead(session);
-  await sync();
+  await syncNow();
 
   expect(await countUnreadOnServer()).toBe(0);
 });
 
 it('follows the read marks of another phone beyond the first page', async () => {
-  const { session, sync, appraiser, countUnread } = await openInbox(120);
+  const { session, syncNow, appraiser, countUnread } = await openInbox(120);
   await fetchOlderNotifications(session);
   const otherPhone = await openTestSession(appraiser);
 
   await markAllNotificationsRead(otherPhone.session);
-  await otherPhone.sync();
-  await sync();
+  await otherPhone.syncNow();
+  await syncNow();
 
   expect(await countUnread()).toBe(0);
 });
@@ -118,11 +119,11 @@ it('keeps an unsent read mark for the next sign-in', async () => {
 });
 
 it('holds no text in the previous language after the language changes', async () => {
-  const { session, phone, sync, listStored } = await openInbox(60);
+  const { session, phone, syncNow, listStored } = await openInbox(60);
   await fetchOlderNotifications(session);
 
   await phone.services.settingsStore.setItem(LANGUAGE_SETTING_KEY, 'pt');
-  await sync();
+  await syncNow();
 
   const titles = new Set((await listStored()).map((item) => item.title));
   expect([...titles]).toEqual(['Nova avaliação atribuída']);

@@ -13,14 +13,14 @@ async function queueApproval() {
     { code: 'newer', statusChangedAt: '2020-01-02T00:00:00.000Z' },
     { code: 'older', statusChangedAt: '2020-01-01T00:00:00.000Z' },
   ]);
-  const { session, sync } = await openTestSession(specialist);
+  const { session, syncNow } = await openTestSession(specialist);
   const changeId = await saveDecision(session, appraisal, { action: 'approve', comment: null });
   return {
     appraiser,
     specialist,
     appraisal,
     session,
-    sync,
+    syncNow,
     changeId,
     readOverview: () => readReviewOverview(session.database, specialist.id, 10),
     readOutcome: () => readDecisionOutcome(session.database, appraisal.id, changeId),
@@ -43,12 +43,12 @@ it('moves an appraisal from the queue to the decisions before the decision is se
 });
 
 it('refuses an unsent approval when the appraisal was returned and resubmitted since', async () => {
-  const { appraiser, specialist, appraisal, sync, readOutcome, readOverview } =
+  const { appraiser, specialist, appraisal, syncNow, readOutcome, readOverview } =
     await queueApproval();
   await fixtures.applyTransition(specialist, appraisal.id, 'return');
   await fixtures.applyTransition(appraiser, appraisal.id, 'submit');
 
-  await sync();
+  await syncNow();
 
   expect(await readOutcome()).toEqual({ status: 'refused', errorCode: 'stale_transition' });
   expect((await readOverview()).queueCount).toBe(3);

@@ -47,8 +47,8 @@ it('re-renders no unchanged card when the query changes', async () => {
 it('ignores a late response to an earlier query', async () => {
   const { ids, phone } = await openList(TWO_ADDRESSES);
   let releaseResponse: (() => void) | undefined;
-  phone.network.interceptor = async (request, forward) => {
-    const response = await forward();
+  phone.network.interceptor = async (request, forwardRequest) => {
+    const response = await forwardRequest();
     if (request.params?.q === 'carrera')
       await new Promise<void>((resolve) => (releaseResponse = resolve));
     return response;
@@ -75,10 +75,10 @@ it('labels results local when the search request fails', async () => {
 it('loads a failed page with Retry when the phone does not hold it', async () => {
   const phone = createPhone();
   let isPageFailing = true;
-  phone.network.interceptor = (request, forward) => {
+  phone.network.interceptor = (request, forwardRequest) => {
     const isFailing = request.url === '/sync/records' || (isPageFailing && request.params?.cursor);
     const body = { code: 'internal_error', message: '', details: {} };
-    return isFailing ? respondWith(request, 500, body) : forward();
+    return isFailing ? respondWith(request, 500, body) : forwardRequest();
   };
   const { ids } = await openList(createRows(25), { phone, isSynced: false });
   scrollToEnd();

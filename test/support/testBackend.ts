@@ -41,7 +41,7 @@ export async function openTestSession(
   const login = await signIn(phone.services, { email, password });
   const session = await openUserSession(phone.services, login, { onSessionExpired, clock });
   registerCleanUp(() => closeUserSession(session));
-  const sync = () => session.syncEngine.requestSync('immediate');
-  await sync();
-  return { session, phone, clock, sync, onSessionExpired };
+  const syncNow = () => session.syncEngine.requestSync('immediate');
+  await syncNow();
+  return { session, phone, clock, syncNow, onSessionExpired };
 }

@@ -22,14 +22,14 @@ describe('token refresh', () => {
   });
 
   it('keeps the user signed in when its response is lost and the retry comes three days later', async () => {
-    const { session, network, sync, onSessionExpired } = await openAppraiserSession();
+    const { session, network, syncNow, onSessionExpired } = await openAppraiserSession();
     await fixtures.setClockOffset(DAY_MS);
     network.interceptor = dropResponses('/auth/refresh');
-    await sync();
+    await syncNow();
     network.interceptor = null;
     await fixtures.setClockOffset(4 * DAY_MS);
 
-    await sync();
+    await syncNow();
 
     expect(session.syncEngine.getState().errorCode).toBeNull();
     expect(onSessionExpired).not.toHaveBeenCalled();
@@ -41,7 +41,7 @@ describe('when both tokens have expired', () => {
     const context = await openAppraiserSession();
     await fixtures.setClockOffset(61 * DAY_MS);
     await saveFormValues(context.session, context.id, { notes: 'kept' });
-    await context.sync();
+    await context.syncNow();
     return context;
   }
 
@@ -67,7 +67,7 @@ describe('signing out offline with pending work', () => {
     const context = await openAppraiserSession();
     const { session, id, network } = context;
     await savePhoto(session, id);
-    await context.sync();
+    await context.syncNow();
     const pendingPhotoId = await savePhoto(session, id);
     network.isOnline = false;
     await signOut(session);

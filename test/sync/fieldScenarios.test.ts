@@ -15,19 +15,19 @@ const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 describe('when one of six photos fails before a submit', () => {
   async function submitWithFailedPhoto() {
     const context = await openAppraiserSession();
-    const { session, id, network, sync } = context;
+    const { session, id, network, syncNow } = context;
     await fixtures.completeFieldWork(context.appraiser, id, 0);
-    await sync();
+    await syncNow();
     const photoIds = [];
     for (let index = 0; index < 6; index++) photoIds.push(await savePhoto(session, id));
     await saveFormValues(session, id, { notes: 'after the photos' });
     await saveTransition(session, id, 'submit');
     const failedPhotoId = photoIds[2];
-    network.interceptor = (request, forward) =>
+    network.interceptor = (request, forwardRequest) =>
       request.url === '/media' && request.data.get('entityId') === failedPhotoId
         ? respondWith(request, 400, { code: 'part_hash_mismatch', message: '', details: {} })
-        : forward();
-    await sync();
+        : forwardRequest();
+    await syncNow();
     network.interceptor = null;
     return { ...context, failedPhotoId };
   }
@@ -46,10 +46,10 @@ describe('when one of six photos fails before a submit', () => {
   });
 
   it('reaches in_review with six photos after Retry', async () => {
-    const { session, sync, getQueue, getServerRecord } = await submitWithFailedPhoto();
+    const { session, syncNow, getQueue, getServerRecord } = await submitWithFailedPhoto();
 
     await resetFailedChanges(session, [(await getQueue())[0]!.change.id]);
-    await sync();
+    await syncNow();
 
     const { status, photos } = await getServerRecord();
     expect([status, photos.length]).toEqual(['in_review', 6]);
@@ -57,45 +57,45 @@ describe('when one of six photos fails before a submit', () => {
 });
 
 it('counts and sends a photo that is the only pending change', async () => {
-  const { session, id, sync, getServerRecord } = await openAppraiserSession();
+  const { session, id, syncNow, getServerRecord } = await openAppraiserSession();
   await savePhoto(session, id);
   expect((await countQueue(session.database)).pending).toBe(1);
 
-  await sync();
+  await syncNow();
 
   expect((await getServerRecord()).photos).toHaveLength(1);
 });
 
 it.each(['/media', '/sync'])('stores a photo once when the response of %s is lost', async (url) => {
-  const { session, id, network, sync, getQueue, getServerRecord } = await openAppraiserSession();
+  const { session, id, network, syncNow, getQueue, getServerRecord } = await openAppraiserSession();
   const photoId = await savePhoto(session, id);
   network.interceptor = dropResponses(url);
-  await sync();
+  await syncNow();
   network.interceptor = null;
 
-  await sync();
+  await syncNow();
 
   expect((await getServerRecord()).photos).toMatchObject([{ id: photoId }]);
   expect(await getQueue()).toEqual([]);
 });
 
 it('runs one follow-up cycle when four triggers fire during an upload', async () => {
-  const { session, id, network, clock, sync } = await openAppraiserSession();
+  const { session, id, network, clock, syncNow } = await openAppraiserSession();
   session.syncEngine.start();
-  await sync();
+  await syncNow();
   await savePhoto(session, id);
   network.requests.length = 0;
-  network.interceptor = (request, forward) => {
+  network.interceptor = (request, forwardRequest) => {
     if (request.url === '/media') {
       clock.advance(5 * 60_000);
       network.emitEvent(true);
       void session.syncEngine.requestSync('ordinary');
-      void sync();
+      void syncNow();
     }
-    return forward();
+    return forwardRequest();
   };
 
-  await sync();
+  await syncNow();
 
   // A cycle reads the manifest at its start, and once more if it pushed.
   expect(countRequests(network, 'GET /sync/manifest')).toBe(3);
@@ -103,15 +103,16 @@ it('runs one follow-up cycle when four triggers fire during an upload', async ()
 });
 
 it('keeps the order of 150 changes and a submit across batches of 50', async () => {
-  const { session, id, appraiser, network, sync, getServerRecord } = await openAppraiserSession();
+  const { session, id, appraiser, network, syncNow, getServerRecord } =
+    await openAppraiserSession();
   await fixtures.completeFieldWork(appraiser, id);
-  await sync();
+  await syncNow();
   for (let index = 1; index <= 150; index++) {
     await saveEdits(session, id, [buildLocationEdit({ id }, { gpsAccuracyM: index })]);
   }
   await saveTransition(session, id, 'submit');
 
-  await sync();
+  await syncNow();
 
   expect(countRequests(network, 'POST /sync')).toBe(4);
   expect(await getServerRecord()).toMatchObject({ status: 'in_review', gpsAccuracyM: 150 });
@@ -124,7 +125,7 @@ describe('when the appraisal is reassigned during offline edits', () => {
     await saveFormValues(session, id, { notes: 'kept' });
     const photoId = await savePhoto(session, id);
     await fixtures.reassignAppraisal(id, (await fixtures.createUser('appraiser')).id);
-    await context.sync();
+    await context.syncNow();
     return { ...context, photoId };
   }
 
@@ -148,16 +149,16 @@ describe('when the appraisal is reassigned during offline edits', () => {
   });
 
   it('reapplies the work when the appraisal comes back', async () => {
-    const { session, id, appraiser, photoId, sync, getQueue, getServerRecord } =
+    const { session, id, appraiser, photoId, syncNow, getQueue, getServerRecord } =
       await editWhileReassigned();
     await fixtures.reassignAppraisal(id, appraiser.id);
-    await sync();
+    await syncNow();
 
     await reapplyChanges(
       session,
       (await getQueue()).map(({ change }) => change.id),
     );
-    await sync();
+    await syncNow();
 
     expect(await getServerRecord()).toMatchObject({
       formData: { notes: 'kept' },
@@ -169,16 +170,17 @@ describe('when the appraisal is reassigned during offline edits', () => {
 it.each([-Date.now(), YEAR_MS])(
   'lets the later of two edits win when its device clock is off by %d ms',
   async (offsetMs) => {
-    const { session, id, appraiser, clock, sync, getServerRecord } = await openAppraiserSession();
+    const { session, id, appraiser, clock, syncNow, getServerRecord } =
+      await openAppraiserSession();
     const tablet = await openTestSession(appraiser);
     clock.wallOffsetMs = offsetMs;
-    await sync();
+    await syncNow();
     await saveFormValues(tablet.session, id, { notes: 'earlier' });
-    await tablet.sync();
+    await tablet.syncNow();
     clock.wallOffsetMs += 60_000;
 
     await saveFormValues(session, id, { notes: 'later' });
-    await sync();
+    await syncNow();
 
     expect((await getServerRecord()).formData.notes).toBe('later');
   },
@@ -187,12 +189,13 @@ it.each([-Date.now(), YEAR_MS])(
 it.each([200, 401])(
   'changes nothing when a captive portal answers %d with HTML',
   async (status) => {
-    const { session, id, network, sync, getQueue, onSessionExpired } = await openAppraiserSession();
+    const { session, id, network, syncNow, getQueue, onSessionExpired } =
+      await openAppraiserSession();
     await saveFormValues(session, id, { notes: 'x' });
     network.interceptor = (request) =>
       respondWith(request, status, '<html>Sign in to Wi-Fi</html>');
 
-    await sync();
+    await syncNow();
 
     expect(await getQueue()).toMatchObject([{ state: 'pending', attempts: 0 }]);
     expect(onSessionExpired).not.toHaveBeenCalled();
@@ -200,9 +203,9 @@ it.each([200, 401])(
 );
 
 it('syncs on the 5-minute timer when the OS wrongly reports offline', async () => {
-  const { session, id, appraiser, network, sync, advanceTime } = await openAppraiserSession();
+  const { session, id, appraiser, network, syncNow, advanceTime } = await openAppraiserSession();
   session.syncEngine.start();
-  await sync();
+  await syncNow();
   network.emitEvent(false);
   await fixtures.addPhotos(appraiser, id, 1);
 
@@ -216,12 +219,12 @@ it('rejects an offline approval that arrives after a return and a resubmit', asy
   const { appraiser, specialist, appraisal } = await fixtures.createScenario({
     status: 'in_review',
   });
-  const { session, sync } = await openTestSession(specialist);
+  const { session, syncNow } = await openTestSession(specialist);
   await saveTransition(session, appraisal.id, 'approve');
   await fixtures.applyTransition(specialist, appraisal.id, 'return');
   await fixtures.applyTransition(appraiser, appraisal.id, 'submit');
 
-  await sync();
+  await syncNow();
 
   expect(await listQueue(session.database)).toMatchObject([
     { state: 'rejected', lastError: 'stale_transition' },
@@ -229,12 +232,12 @@ it('rejects an offline approval that arrives after a return and a resubmit', asy
 });
 
 it('downloads a month-old appraisal whole when it is reassigned to this user', async () => {
-  const { session, appraiser, sync } = await openAppraiserSession();
+  const { session, appraiser, syncNow } = await openAppraiserSession();
   const createdAt = new Date(Date.now() - 40 * 24 * 60 * 60 * 1000).toISOString();
   const { appraisal } = await fixtures.createScenario({ status: 'returned', createdAt });
   await fixtures.reassignAppraisal(appraisal.id, appraiser.id);
 
-  await sync();
+  await syncNow();
 
   expect(await getWorkspace(session, appraisal.id)).toMatchObject({
     appraisal: await fixtures.getAppraisal(appraisal.id),

@@ -9,18 +9,18 @@ import { openAppraiserSession } from './support';
 describe('when an appraisal leaves the scope', () => {
   async function cancelWithSentPhoto() {
     const context = await openAppraiserSession();
-    const { session, id, sync } = context;
+    const { session, id, syncNow } = context;
     await savePhoto(session, id);
-    await sync();
+    await syncNow();
     await fixtures.cancelAppraisal(id);
     const listFiles = () => session.services.fileStore.listFiles(getUserDirectory(session.user.id));
     return { ...context, listFiles };
   }
 
   it('deletes its cached files on the next sync', async () => {
-    const { sync, listFiles } = await cancelWithSentPhoto();
+    const { syncNow, listFiles } = await cancelWithSentPhoto();
 
-    await sync();
+    await syncNow();
 
     expect(await listFiles()).toEqual([]);
   });
@@ -34,10 +34,10 @@ describe('when an appraisal leaves the scope', () => {
   });
 
   it('keeps only the file of a queued change', async () => {
-    const { session, id, sync, listFiles } = await cancelWithSentPhoto();
+    const { session, id, syncNow, listFiles } = await cancelWithSentPhoto();
     const unsentPhotoId = await savePhoto(session, id);
 
-    await sync();
+    await syncNow();
 
     expect(await listFiles()).toEqual([expect.stringContaining(unsentPhotoId)]);
   });
@@ -45,8 +45,8 @@ describe('when an appraisal leaves the scope', () => {
 
 it('reports no restore when a newer record is stored while a pull is in flight', async () => {
   const { session, id, appraiser, network, getQueue } = await openAppraiserSession();
-  network.interceptor = async (request, forward) => {
-    const response = await forward();
+  network.interceptor = async (request, forwardRequest) => {
+    const response = await forwardRequest();
     if (request.url === '/sync/records') {
       await fixtures.applyEdits(appraiser, id, [buildFormEdit({ id }, { notes: 'newer' })]);
       await fetchAppraisal(session, id);

@@ -30,25 +30,25 @@ describe('autosave', () => {
   });
 
   it('keeps an edit apart from one whose response was lost', async () => {
-    const { session, id, network, sync, getServerRecord } = await openAppraiserSession();
+    const { session, id, network, syncNow, getServerRecord } = await openAppraiserSession();
     await saveFormValues(session, id, { notes: 'first' });
     network.interceptor = dropResponses('/sync');
-    await sync();
+    await syncNow();
     network.interceptor = null;
 
     await saveFormValues(session, id, { notes: 'second' });
-    await sync();
+    await syncNow();
 
     expect((await getServerRecord()).formData.notes).toBe('second');
   });
 
   it('stays applied over a record that a pull brings', async () => {
-    const { session, id, appraiser, network, sync } = await openAppraiserSession();
+    const { session, id, appraiser, network, syncNow } = await openAppraiserSession();
     await saveFormValues(session, id, { notes: 'mine' });
     await fixtures.addPhotos(appraiser, id, 1);
     network.interceptor = dropResponses('/sync');
 
-    await sync();
+    await syncNow();
 
     expect((await getWorkspace(session, id)).appraisal).toMatchObject({
       formData: { notes: 'mine' },
@@ -61,10 +61,10 @@ describe('autosave', () => {
     ['an unpaired surrogate', 'a\ud83db', 'a\ufffdb'],
     ['emoji and quotes', `🏠 '"\\%`, `🏠 '"\\%`],
   ])('syncs text with %s', async (_name, notes, expected) => {
-    const { session, id, sync, getServerRecord } = await openAppraiserSession();
+    const { session, id, syncNow, getServerRecord } = await openAppraiserSession();
 
     await saveFormValues(session, id, { notes });
-    await sync();
+    await syncNow();
 
     expect((await getServerRecord()).formData.notes).toBe(expected);
   });
@@ -105,14 +105,14 @@ describe('deleting a photo', () => {
   });
 
   it('reaches the server when the response to its creation was lost', async () => {
-    const { session, id, network, sync, getServerRecord } = await openAppraiserSession();
+    const { session, id, network, syncNow, getServerRecord } = await openAppraiserSession();
     const photoId = await savePhoto(session, id);
     network.interceptor = dropResponses('/sync');
-    await sync();
+    await syncNow();
     network.interceptor = null;
 
     await savePhotoDeletion(session, id, photoId);
-    await sync();
+    await syncNow();
 
     expect((await getServerRecord()).photos).toEqual([]);
   });
@@ -134,7 +134,7 @@ describe('a queued submit', () => {
   async function queueSubmit() {
     const context = await openAppraiserSession();
     await fixtures.completeFieldWork(context.appraiser, context.id);
-    await context.sync();
+    await context.syncNow();
     await saveTransition(context.session, context.id, 'submit');
     return context;
   }
@@ -148,21 +148,21 @@ describe('a queued submit', () => {
   });
 
   it('cannot be withdrawn once a request has carried it', async () => {
-    const { session, network, sync, getQueue } = await queueSubmit();
+    const { session, network, syncNow, getQueue } = await queueSubmit();
     network.interceptor = dropResponses('/sync');
-    await sync();
+    await syncNow();
 
     expect(await withdrawTransition(session, (await getQueue())[0]!.change.id)).toBe(false);
   });
 
   it('unlocks editing when the server rejects it', async () => {
-    const { session, id, appraiser, sync, getServerRecord } = await queueSubmit();
+    const { session, id, appraiser, syncNow, getServerRecord } = await queueSubmit();
     const entityId = (await getServerRecord()).photos[0]!.id;
     await fixtures.applyEdits(appraiser, id, [
       { entity: 'photo', op: 'delete', entityId, payload: null },
     ]);
 
-    await sync();
+    await syncNow();
 
     expect(await getWorkspace(session, id)).toMatchObject({
       isEditable: true,

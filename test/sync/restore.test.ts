@@ -8,24 +8,24 @@ import { openAppraiserSession } from './support';
 
 /** The phone syncs before and after a backup, edits once more, and then meets the restored server. */
 async function syncWithRestoredServer() {
-  const { session, phone, id, sync } = await openAppraiserSession();
+  const { session, phone, id, syncNow } = await openAppraiserSession();
   await saveFormValues(session, id, { ownerName: 'before the backup' });
   const earlierPhotoId = await savePhoto(session, id);
-  await sync();
+  await syncNow();
   const restored = createBackend({ backup: await fixtures.createBackup() });
   await saveFormValues(session, id, { landArea: '250' });
   const laterPhotoId = await savePhoto(session, id);
-  await sync();
+  await syncNow();
   await saveFormValues(session, id, { notes: 'still queued' });
 
   await restored.start();
   registerCleanUp(restored.stop);
   phone.services.http.baseUrl = restored.baseUrl;
-  await sync();
+  await syncNow();
   return {
     session,
     id,
-    sync,
+    syncNow,
     earlierPhotoId,
     laterPhotoId,
     getServerRecord: () => restored.fixtures.getAppraisal(id),
@@ -55,14 +55,14 @@ describe('after the server is restored from an older backup', () => {
   });
 
   it('keeps the values and photos that the server lost, for the user to reapply', async () => {
-    const { session, sync, earlierPhotoId, laterPhotoId, getServerRecord } =
+    const { session, syncNow, earlierPhotoId, laterPhotoId, getServerRecord } =
       await syncWithRestoredServer();
 
     await reapplyChanges(
       session,
       (await listQueue(session.database)).map(({ change }) => change.id),
     );
-    await sync();
+    await syncNow();
 
     expect(await getServerRecord()).toMatchObject({
       formData: { ownerName: 'before the backup', landArea: '250', notes: 'still queued' },

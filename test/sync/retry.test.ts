@@ -61,14 +61,14 @@ describe('backoff', () => {
   });
 
   it('sends a failed change only after Retry', async () => {
-    const { session, network, sync, getQueue } = await failFourAttempts();
-    await sync();
+    const { session, network, syncNow, getQueue } = await failFourAttempts();
+    await syncNow();
     network.interceptor = null;
-    await sync();
+    await syncNow();
     const queue = await getQueue();
 
     await resetFailedChanges(session, [queue[0]!.change.id]);
-    await sync();
+    await syncNow();
 
     expect([queue.length, (await getQueue()).length]).toEqual([1, 0]);
   });
@@ -98,11 +98,11 @@ describe('backoff', () => {
 
 describe('attempt counts', () => {
   it('do not change while the server is unreachable', async () => {
-    const { session, id, network, sync, getQueue } = await openAppraiserSession();
+    const { session, id, network, syncNow, getQueue } = await openAppraiserSession();
     await savePhoto(session, id);
     network.isOnline = false;
 
-    for (let cycle = 0; cycle < 6; cycle++) await sync();
+    for (let cycle = 0; cycle < 6; cycle++) await syncNow();
 
     expect(await getQueue()).toMatchObject([{ state: 'pending', attempts: 0 }]);
   });
@@ -113,12 +113,14 @@ describe('attempt counts', () => {
     [429, 'rate_limited', 'pending'],
     [503, 'database_unavailable', 'pending'],
   ])('after a %d %s leave the change %s', async (status, code, state) => {
-    const { session, id, network, sync, getQueue } = await openAppraiserSession();
+    const { session, id, network, syncNow, getQueue } = await openAppraiserSession();
     await saveFormValues(session, id, { notes: 'x' });
-    network.interceptor = (request, forward) =>
-      request.url === '/sync' ? respondWith(request, status, buildErrorBody(code)) : forward();
+    network.interceptor = (request, forwardRequest) =>
+      request.url === '/sync'
+        ? respondWith(request, status, buildErrorBody(code))
+        : forwardRequest();
 
-    await sync();
+    await syncNow();
 
     expect(await getQueue()).toMatchObject([{ state, attempts: 1, lastError: code }]);
   });
@@ -129,15 +131,15 @@ describe('timeouts', () => {
     ['/sync', 15 * SECOND_MS],
     ['/media', 60 * SECOND_MS],
   ])('%s waits %d ms', async (url, expectedTimeoutMs) => {
-    const { session, id, network, sync } = await openAppraiserSession();
+    const { session, id, network, syncNow } = await openAppraiserSession();
     const timeouts = new Map();
-    network.interceptor = (request, forward) => {
+    network.interceptor = (request, forwardRequest) => {
       timeouts.set(request.url, request.timeout);
-      return forward();
+      return forwardRequest();
     };
 
     await savePhoto(session, id);
-    await sync();
+    await syncNow();
 
     expect(timeouts.get(url)).toBe(expectedTimeoutMs);
   });

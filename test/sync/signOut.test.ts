@@ -30,19 +30,19 @@ it('deletes a cached file that has no row', async () => {
 });
 
 it('aborts a token refresh in flight, which would delay deleting the login', async () => {
-  const { session, network, sync } = await openAppraiserSession();
+  const { session, network, syncNow } = await openAppraiserSession();
   await fixtures.setClockOffset(DAY_MS);
   let signingOut: Promise<void> | undefined;
   let isRefreshAborted: boolean | undefined;
-  network.interceptor = (request, forward) => {
+  network.interceptor = (request, forwardRequest) => {
     if (request.url === '/auth/refresh') {
       signingOut = signOut(session);
       isRefreshAborted = request.signal?.aborted;
     }
-    return forward();
+    return forwardRequest();
   };
 
-  await sync();
+  await syncNow();
   await signingOut;
 
   expect(isRefreshAborted).toBe(true);

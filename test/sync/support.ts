@@ -25,15 +25,15 @@ export async function openAppraiserSession() {
 }
 
 export function dropRequests(url: string): Interceptor {
-  return async (request, forward) => {
+  return async (request, forwardRequest) => {
     if (request.url === url) throw createNetworkError(request);
-    return forward();
+    return forwardRequest();
   };
 }
 
 export function dropResponses(url: string): Interceptor {
-  return async (request, forward) => {
-    const response = await forward();
+  return async (request, forwardRequest) => {
+    const response = await forwardRequest();
     if (request.url === url) throw createNetworkError(request);
     return response;
   };

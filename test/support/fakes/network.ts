@@ -9,10 +9,10 @@ import type { NetworkService } from '@/lib/services';
 
 import { nodeAxios } from '../nodeAxios';
 
-/** Decides one request's fate; `forward` sends it to the real server. */
+/** Decides one request's fate; `forwardRequest` sends it to the real server. */
 export type Interceptor = (
   request: InternalAxiosRequestConfig,
-  forward: () => Promise<AxiosResponse>,
+  forwardRequest: () => Promise<AxiosResponse>,
 ) => Promise<AxiosResponse>;
 
 export function createNetworkError(request: InternalAxiosRequestConfig) {
@@ -50,8 +50,8 @@ export function createFakeNetwork() {
   const adapter: AxiosAdapter = async (request) => {
     if (!network.isOnline) throw createNetworkError(request);
     network.requests.push(`${request.method?.toUpperCase()} ${request.url}`);
-    const forward = () => httpAdapter({ ...request, proxy: false });
-    return network.interceptor ? network.interceptor(request, forward) : forward();
+    const forwardRequest = () => httpAdapter({ ...request, proxy: false });
+    return network.interceptor ? network.interceptor(request, forwardRequest) : forwardRequest();
   };
   const service: NetworkService = {
     subscribe(listener) {
