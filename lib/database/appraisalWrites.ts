@@ -3,38 +3,45 @@ import { buildSearchText } from '@domain/search/searchText';
 import { pickSummary } from '@domain/summary';
 import type { Actor } from '@domain/user';
 
+import type { SqlValue } from '../services';
 import { buildWorkspace, readServerRecord, readSummary, type LocalSummary } from './appraisals';
 import type { Transaction } from './localDatabase';
 
 const NOTHING_QUEUED = { hasUnsentChanges: false, pendingAction: null };
 
-async function writeSummary(transaction: Transaction, summary: LocalSummary): Promise<void> {
+function listSummaryColumns(summary: LocalSummary): SqlValue[] {
+  return [
+    summary.id,
+    summary.createdAt.slice(0, 'YYYY-MM'.length),
+    summary.revisionId,
+    summary.version,
+    summary.status,
+    summary.statusChangedAt,
+    summary.bankId,
+    summary.propertyType,
+    summary.dueDate,
+    summary.createdAt,
+    buildSearchText(summary),
+    JSON.stringify(summary),
+  ];
+}
+
+/** One statement for all rows, because each call to SQLite is an asynchronous round trip. */
+async function writeSummaries(transaction: Transaction, summaries: LocalSummary[]): Promise<void> {
+  if (summaries.length === 0) return;
   // A keystroke in the form leaves the summary as it is, and must not reload every list.
   const changedRows = await transaction.getAll(
     `insert into appraisal_summaries
        (id, created_month, revision_id, version, status, status_changed_at, bank_id,
         property_type, due_date, created_at, search_text, summary_json)
-     values (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+     values ${summaries.map(() => '(?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)').join()}
      on conflict (id) do update set
        (revision_id, version, status, status_changed_at, due_date, search_text, summary_json) =
        (excluded.revision_id, excluded.version, excluded.status, excluded.status_changed_at,
         excluded.due_date, excluded.search_text, excluded.summary_json)
      where summary_json <> excluded.summary_json
      returning id`,
-    [
-      summary.id,
-      summary.createdAt.slice(0, 'YYYY-MM'.length),
-      summary.revisionId,
-      summary.version,
-      summary.status,
-      summary.statusChangedAt,
-      summary.bankId,
-      summary.propertyType,
-      summary.dueDate,
-      summary.createdAt,
-      buildSearchText(summary),
-      JSON.stringify(summary),
-    ],
+    summaries.flatMap(listSummaryColumns),
   );
   if (changedRows.length > 0) transaction.markChanged('summaries');
 }
@@ -65,7 +72,7 @@ async function writeListRows(
   record: AppraisalRecord,
 ): Promise<void> {
   if (record.view === 'tracking') {
-    return writeSummary(transaction, { ...pickSummary(record), ...NOTHING_QUEUED });
+    return storeSummaries(transaction, [record]);
   }
   const { appraisal, queuedChanges, pendingTransition } = await buildWorkspace(
     transaction,
@@ -73,11 +80,13 @@ async function writeListRows(
     record,
   );
   await replaceVisits(transaction, appraisal.id, appraisal.visits);
-  await writeSummary(transaction, {
-    ...pickSummary(appraisal),
-    hasUnsentChanges: queuedChanges.some((item) => item.state !== 'rejected'),
-    pendingAction: pendingTransition?.change.payload.action ?? null,
-  });
+  await writeSummaries(transaction, [
+    {
+      ...pickSummary(appraisal),
+      hasUnsentChanges: queuedChanges.some((item) => item.state !== 'rejected'),
+      pendingAction: pendingTransition?.change.payload.action ?? null,
+    },
+  ]);
 }
 
 /** Recomputes an appraisal's summary and visits. Call it after any change to its queue. */
@@ -119,8 +128,14 @@ export async function storeRecordIfNewer(
   if (isNewer) await replaceServerRecord(transaction, user, record, { isListed });
 }
 
-export function storeSummary(transaction: Transaction, summary: AppraisalSummary): Promise<void> {
-  return writeSummary(transaction, { ...pickSummary(summary), ...NOTHING_QUEUED });
+export function storeSummaries(
+  transaction: Transaction,
+  summaries: AppraisalSummary[],
+): Promise<void> {
+  return writeSummaries(
+    transaction,
+    summaries.map((summary) => ({ ...pickSummary(summary), ...NOTHING_QUEUED })),
+  );
 }
 
 /** Leaves the appraisal's queued changes and their files. */

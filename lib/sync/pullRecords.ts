@@ -9,7 +9,7 @@ import {
   removeAppraisal,
   replaceServerRecord,
   storeRecordIfNewer,
-  storeSummary,
+  storeSummaries,
 } from '../database/appraisalWrites';
 import { JSON_LIST, type Transaction } from '../database/localDatabase';
 import { deleteAppraisalFileRows, deleteFiles } from '../files/localFiles';
@@ -70,7 +70,7 @@ async function pullBatch(context: UserContext, ids: string[]): Promise<void> {
     for (const record of records) {
       await storePulledRecord(transaction, context, record, knownRevisions.get(record.id));
     }
-    for (const summary of summaries) await storeSummary(transaction, summary);
+    await storeSummaries(transaction, summaries);
   });
   await removeAppraisals(
     context,
