@@ -39,6 +39,8 @@ control.post('/fixture', async (request, response) => {
 });
 
 const listener = control.listen(0, '127.0.0.1');
+// Jest blocks while it loads a test file, and would then reuse a connection that has timed out.
+listener.keepAliveTimeout = 0;
 await once(listener, 'listening');
 console.log(`http://127.0.0.1:${(listener.address() as AddressInfo).port}`);
 
