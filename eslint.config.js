@@ -38,6 +38,11 @@ const developmentPattern = createDirectoryPattern(
 
 function createLayerConfig(layer, layerIndex) {
   const paths = nativeModules.map((name) => ({ name, message: 'Use the adapter in Services.' }));
+  paths.push({
+    name: 'date-fns',
+    allowTypeImports: true,
+    message: 'Metro would bundle all of it; import date-fns/<function>.',
+  });
   if (layer === 'lib') paths.push({ name: 'react', allowTypeImports: true });
   const upperLayerPattern = createDirectoryPattern(
     ['device', ...layers.slice(0, layerIndex)],

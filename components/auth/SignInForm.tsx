@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -14,14 +12,11 @@ import { RADII, SPACING } from '@/constants/spacing';
 import { useServices } from '@/context/ServicesContext';
 import { useAuth } from '@/context/SessionContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useTextForm } from '@/hooks/useTextForm';
+import type { Credentials } from '@/lib/api/authRequests';
 import { MAX_PASSWORD_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@domain/limits';
 
 import { SignInFailure } from './SignInFailure';
-
-const credentialsSchema = z.object({
-  email: z.string().trim().regex(z.regexes.unicodeEmail),
-  password: z.string().min(1),
-});
 
 export function SignInForm(): ReactNode {
   const styles = useStyles();
@@ -29,12 +24,16 @@ export function SignInForm(): ReactNode {
   const { haptics } = useServices();
   const { signIn, expiredEmail } = useAuth();
   const [failure, setFailure] = useState<unknown>(null);
-  const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: zodResolver(credentialsSchema),
-    defaultValues: { email: expiredEmail ?? '', password: '' },
+  const { getFieldProps, focusField, submitForm, isSubmitting } = useTextForm({
+    schema: z.object({
+      email: z.string().trim().regex(z.regexes.unicodeEmail, t('emailInvalid')),
+      password: z.string().min(1, t('passwordRequired')),
+    }),
+    initialValues: { email: expiredEmail ?? '', password: '' },
+    onSubmit: submitCredentials,
   });
 
-  const submitCredentials = handleSubmit(async (credentials) => {
+  async function submitCredentials(credentials: Credentials): Promise<void> {
     setFailure(null);
     try {
       await signIn(credentials);
@@ -42,10 +41,6 @@ export function SignInForm(): ReactNode {
       haptics.play('warning');
       setFailure(error);
     }
-  });
-
-  function submitForm(): void {
-    if (!formState.isSubmitting) void submitCredentials();
   }
 
   return (
@@ -56,50 +51,32 @@ export function SignInForm(): ReactNode {
       {expiredEmail !== null && failure === null && (
         <Banner tone="info" icon="time" message={t('sessionExpired')} />
       )}
-      <Controller
-        control={control}
-        name="email"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('email')}
-            icon="mail-outline"
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.invalid ? t('emailInvalid') : null}
-            maxLength={MAX_SHORT_TEXT_LENGTH}
-            inputMode="email"
-            autoComplete="username"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('password')}
-          />
-        )}
+      <TextField
+        {...getFieldProps('email')}
+        label={t('email')}
+        icon="mail-outline"
+        maxLength={MAX_SHORT_TEXT_LENGTH}
+        inputMode="email"
+        autoComplete="username"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => focusField('password')}
       />
-      <Controller
-        control={control}
-        name="password"
-        render={({ field, fieldState }) => (
-          <PasswordField
-            ref={field.ref}
-            label={t('password')}
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.invalid ? t('passwordRequired') : null}
-            maxLength={MAX_PASSWORD_LENGTH}
-            autoComplete="current-password"
-            enterKeyHint="go"
-            onSubmitEditing={submitForm}
-          />
-        )}
+      <PasswordField
+        {...getFieldProps('password')}
+        label={t('password')}
+        maxLength={MAX_PASSWORD_LENGTH}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
       />
       {failure !== null && <SignInFailure error={failure} />}
       <Button
         label={t('submit')}
         icon="arrow-forward"
-        isLoading={formState.isSubmitting}
+        isLoading={isSubmitting}
         onPress={submitForm}
       />
     </View>

@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -13,6 +11,7 @@ import { PasswordField } from '@/components/ui/PasswordField';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useTextForm } from '@/hooks/useTextForm';
 import { hasErrorCode } from '@/lib/api/apiError';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@domain/limits';
 
@@ -49,25 +48,23 @@ export function PasswordForm({ onChanged }: { onChanged: () => void }): ReactNod
   const { haptics } = useServices();
   const { describeError } = useErrorText();
   const [failure, setFailure] = useState<unknown>(null);
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
-    resolver: zodResolver(createPasswordSchema(t)),
-    defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
+  const isPasswordIncorrect = hasErrorCode(failure, 'incorrect_password');
+  const { getFieldProps, focusField, submitForm, isSubmitting } = useTextForm({
+    schema: createPasswordSchema(t),
+    initialValues: { currentPassword: '', newPassword: '', confirmation: '' },
+    onSubmit: submitPasswords,
   });
 
-  const submitPasswords = handleSubmit(async ({ currentPassword, newPassword }) => {
+  async function submitPasswords({ currentPassword, newPassword }: Passwords): Promise<void> {
     setFailure(null);
     try {
       await api.changePassword({ currentPassword, newPassword });
       onChanged();
     } catch (error) {
       haptics.play('warning');
-      if (!hasErrorCode(error, 'incorrect_password')) return setFailure(error);
-      setError('currentPassword', { message: describeError(error) }, { shouldFocus: true });
+      setFailure(error);
+      if (hasErrorCode(error, 'incorrect_password')) focusField('currentPassword');
     }
-  });
-
-  function submitForm(): void {
-    if (!formState.isSubmitting) void submitPasswords();
   }
 
   return (
@@ -77,37 +74,28 @@ export function PasswordForm({ onChanged }: { onChanged: () => void }): ReactNod
         {FIELD_NAMES.map((name, index) => {
           const nextName = FIELD_NAMES[index + 1];
           return (
-            <Controller
+            <PasswordField
               key={name}
-              control={control}
-              name={name}
-              render={({ field, fieldState }) => (
-                <PasswordField
-                  ref={field.ref}
-                  label={t(`password.${name}`)}
-                  value={field.value}
-                  onChangeText={field.onChange}
-                  error={fieldState.error?.message}
-                  hint={
-                    name === 'newPassword' && t('password.hint', { minimum: MIN_PASSWORD_LENGTH })
-                  }
-                  autoComplete={name === 'currentPassword' ? 'current-password' : 'new-password'}
-                  enterKeyHint={nextName ? 'next' : 'done'}
-                  submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
-                  onSubmitEditing={nextName ? () => setFocus(nextName) : submitForm}
-                />
-              )}
+              {...getFieldProps(name)}
+              {...(name === 'currentPassword' &&
+                isPasswordIncorrect && { error: describeError(failure) })}
+              label={t(`password.${name}`)}
+              hint={name === 'newPassword' && t('password.hint', { minimum: MIN_PASSWORD_LENGTH })}
+              autoComplete={name === 'currentPassword' ? 'current-password' : 'new-password'}
+              enterKeyHint={nextName ? 'next' : 'done'}
+              submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
+              onSubmitEditing={nextName ? () => focusField(nextName) : submitForm}
             />
           );
         })}
       </Card>
-      {failure !== null && (
+      {failure !== null && !isPasswordIncorrect && (
         <Banner tone="danger" icon="alert-circle" message={describeError(failure)} />
       )}
       <Button
         label={t('password.save')}
         icon="checkmark"
-        isLoading={formState.isSubmitting}
+        isLoading={isSubmitting}
         onPress={submitForm}
       />
     </>

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useRouter } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -66,7 +66,7 @@ export function ScanEditor({
   }
 
   function savePdf(): void {
-    void closeAfter(actions.save(`${typeName} ${format(new Date(), 'yyyy-MM-dd HH.mm')}`));
+    void closeAfter(actions.save(`${typeName} ${lightFormat(new Date(), 'yyyy-MM-dd HH.mm')}`));
   }
 
   return (

@@ -1,4 +1,6 @@
-import { format, isSameDay, startOfDay } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
+import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -110,7 +112,7 @@ export function Schedule(): ReactNode {
           onPress={() =>
             router.push({
               pathname: '/visits/edit',
-              params: { date: format(selectedDay, 'yyyy-MM-dd') },
+              params: { date: formatISO(selectedDay, { representation: 'date' }) },
             })
           }
           style={styles.addButton}

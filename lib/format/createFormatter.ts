@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, isThisYear, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 /** A Date, an ISO 8601 instant, or a YYYY-MM-DD date, which is read as local midnight. */

@@ -1,4 +1,5 @@
-import { formatISO, startOfDay } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { countDaysUntilDue, DUE_SOON_DAY_COUNT } from '@domain/dueDate';
 import type { ScheduledVisit } from '@domain/schedule';

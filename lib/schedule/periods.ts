@@ -1,4 +1,6 @@
-import { addDays, startOfDay, startOfWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfWeek } from 'date-fns/startOfWeek';
 
 export const SCHEDULE_VIEWS = ['day', 'week', 'list'] as const;
 export type ScheduleView = (typeof SCHEDULE_VIEWS)[number];

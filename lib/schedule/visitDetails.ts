@@ -1,11 +1,9 @@
-import {
-  addHours,
-  differenceInCalendarDays,
-  isSameDay,
-  set,
-  startOfHour,
-  startOfMinute,
-} from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { set } from 'date-fns/set';
+import { startOfHour } from 'date-fns/startOfHour';
+import { startOfMinute } from 'date-fns/startOfMinute';
 
 import type { VisitDetails } from '@domain/change';
 

@@ -20,6 +20,14 @@ it('opens Home when the email has capitals and a trailing space', async () => {
   expect(await screen.findByText('No appraisals assigned')).toBeOnTheScreen();
 });
 
+it('shows an error beside the email when it is incomplete', async () => {
+  await renderApp();
+
+  await submitCredentials({ email: 'camila', password: 'any password' });
+
+  expect(await screen.findByText(/^Enter a full email/)).toBeOnTheScreen();
+});
+
 it('says so when the password is wrong', async () => {
   const { email } = await fixtures.createUser('appraiser');
   await renderApp();
