@@ -4,6 +4,7 @@ import { definePreparedQuery, type Database } from '../database/connection';
 import { appraisals } from '../database/schema';
 import type { AppraisalSummary, UserRole } from '../domain/appraisal';
 import { sortAppraisals, type ListCriteria, type ListPosition } from '../domain/appraisalList';
+import { PAGE_SIZE } from '../domain/limits';
 import { parseSearchQuery } from '../domain/search/searchQuery';
 import type { Actor } from '../domain/user';
 import {
@@ -28,6 +29,9 @@ const FIRST_SCAN_ROW_COUNT = 3000;
 /** Read in place of the index when the first scan's match rate promises a full page. */
 const SECOND_SCAN_ROW_COUNT = 42_000;
 
+/** A page and its look-ahead row. With LIMIT as a parameter, PostgreSQL plans every execution. */
+const PREPARED_LIMIT = PAGE_SIZE + 1;
+
 const NEWEST_FIRST = sql`order by created_at desc, id desc`;
 const FIRST_POSITION = { createdAt: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
 
@@ -51,7 +55,7 @@ const defineUnfilteredQuery = (role: UserRole) =>
     const rows = buildNewestRows(
       { role, id: sql.placeholder('userId'), bankId: sql.placeholder('bankId') },
       buildOlderCondition({ createdAt: sql.placeholder('createdAt'), id: sql.placeholder('id') }),
-      sql.placeholder('limit'),
+      sql.raw(String(PREPARED_LIMIT)),
     );
     return selectNewestSummaries(database, sql`select id from ${rows}`).prepare(`list_${role}`);
   });
@@ -126,8 +130,8 @@ export async function listAppraisals(
 
   if (criteria.sort === 'newest') {
     const position = after ?? FIRST_POSITION;
-    if (!filter && !searchQuery) {
-      const values = { ...position, userId: user.id, bankId: user.bankId, limit };
+    if (!filter && !searchQuery && limit === PREPARED_LIMIT) {
+      const values = { ...position, userId: user.id, bankId: user.bankId };
       return UNFILTERED_QUERIES[user.role](database).execute(values);
     }
     return listNewest(database, {
