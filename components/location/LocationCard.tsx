@@ -47,6 +47,7 @@ export function LocationCard({
     pin?.fix && pin.gpsAccuracyM ? { center: pin.fix, radiusM: pin.gpsAccuracyM } : null;
   return (
     <Card>
+      {pin && <PinWarnings pin={pin} countryCode={countryCode} />}
       {PinMap ? (
         <View style={[styles.map, { height: mapHeight }]}>
           <PinMap
@@ -60,17 +61,33 @@ export function LocationCard({
       ) : (
         <Banner tone="neutral" icon="map" message={t('noMap')} />
       )}
-      {pin && <PinDetails pin={pin} confirmedAt={confirmedAt} countryCode={countryCode} />}
+      {pin && <PinDetails pin={pin} confirmedAt={confirmedAt} />}
       {children}
     </Card>
+  );
+}
+
+function PinWarnings({ pin, countryCode }: { pin: PinDraft; countryCode: string }): ReactNode {
+  const { t } = useTranslation('location');
+  const warnings = [
+    (pin.gpsAccuracyM ?? 0) > MAX_GPS_ACCURACY_M &&
+      t('warning.lowAccuracy', { meters: MAX_GPS_ACCURACY_M }),
+    isOutsideCountry(pin, countryCode) && t('warning.outsideCountry'),
+    pin.locationMocked && t('warning.mocked'),
+  ];
+  return warnings.map(
+    (message) =>
+      message && <Banner key={message} tone="warning" icon="warning" message={message} />,
   );
 }
 
 function PinDetails({
   pin,
   confirmedAt,
-  countryCode,
-}: LocationCardProps & { pin: PinDraft }): ReactNode {
+}: {
+  pin: PinDraft;
+  confirmedAt: string | null;
+}): ReactNode {
   const { t } = useTranslation('location');
   const { formatDateTime, formatNumber } = useFormatter();
   const { gpsAccuracyM, locationSource } = pin;
@@ -82,30 +99,18 @@ function PinDetails({
     locationSource !== 'manual' && accuracyText,
     confirmedAt === null ? t('unconfirmed') : formatDateTime(confirmedAt),
   ];
-  const warnings = [
-    (gpsAccuracyM ?? 0) > MAX_GPS_ACCURACY_M &&
-      t('warning.lowAccuracy', { meters: MAX_GPS_ACCURACY_M }),
-    isOutsideCountry(pin, countryCode) && t('warning.outsideCountry'),
-    pin.locationMocked && t('warning.mocked'),
-  ];
   return (
-    <>
-      <View style={styles.summary}>
-        <View style={styles.text}>
-          <AppText variant="cardTitle" selectable>
-            {formatCoordinates(pin)}
-          </AppText>
-          <AppText variant="meta" color="secondaryText" aria-live="polite">
-            {details.filter(Boolean).join(' · ')}
-          </AppText>
-        </View>
-        <Badge {...SOURCE_APPEARANCE[locationSource]} label={t(`source.${locationSource}`)} />
+    <View style={styles.summary}>
+      <View style={styles.text}>
+        <AppText variant="cardTitle" selectable>
+          {formatCoordinates(pin)}
+        </AppText>
+        <AppText variant="meta" color="secondaryText" aria-live="polite">
+          {details.filter(Boolean).join(' · ')}
+        </AppText>
       </View>
-      {warnings.map(
-        (message) =>
-          message && <Banner key={message} tone="warning" icon="warning" message={message} />,
-      )}
-    </>
+      <Badge {...SOURCE_APPEARANCE[locationSource]} label={t(`source.${locationSource}`)} />
+    </View>
   );
 }
 
