@@ -11,14 +11,18 @@ import { CAPTURE_TIMEOUT_MS } from '@/lib/location/watchBestReading';
 
 const TIMEOUT_SECONDS = CAPTURE_TIMEOUT_MS / 1000;
 
+interface CaptureProgressProps {
+  hasReading: boolean;
+  accuracyM: number | null;
+  onStop: () => void;
+}
+
 /** Counts down from its mount, which is the start of the capture. */
 export function CaptureProgress({
   hasReading,
+  accuracyM,
   onStop,
-}: {
-  hasReading: boolean;
-  onStop: () => void;
-}): ReactNode {
+}: CaptureProgressProps): ReactNode {
   const { t } = useTranslation(['location', 'common']);
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
   const title = t(hasReading ? 'capturing.improving' : 'capturing.searching');
@@ -35,7 +39,9 @@ export function CaptureProgress({
     <Card>
       <View style={styles.row}>
         <AppText variant="cardTitle" aria-live="polite" style={styles.title}>
-          {title}
+          {hasReading && accuracyM !== null
+            ? t('accuracy', { meters: Math.ceil(accuracyM) })
+            : title}
         </AppText>
         <AppText variant="meta" color="secondaryText">
           {t('capturing.secondsLeft', { seconds: TIMEOUT_SECONDS - elapsedSeconds })}

@@ -148,6 +148,7 @@ export function LocationEditor({ appraisal }: { appraisal: FullAppraisal }): Rea
           {capture.isCapturing ? (
             <CaptureProgress
               hasReading={draft?.locationSource === 'gps'}
+              accuracyM={draft?.gpsAccuracyM ?? null}
               onStop={capture.stopCapture}
             />
           ) : (
