@@ -17,8 +17,10 @@ import { PinMap } from './PinMap';
 import { pushGateway } from './pushGateway';
 import { linking, sharing } from './systemApps';
 import { tokenStore } from './tokenStore';
+import { waitUntilDatabaseFree } from './waitUntilDatabaseFree';
 
 export async function createPreviewServices(): Promise<Services> {
+  await waitUntilDatabaseFree();
   return {
     http,
     sqlite,
