@@ -99,12 +99,12 @@ export async function listSummaries(
 
 /** Counts the matches in each status, whatever `criteria.status` is. */
 export async function countByStatus(reader: Reader, criteria: ListCriteria): Promise<StatusCounts> {
-  const { sql, parameters } = joinConditions(
-    'and',
-    listFilterConditions({ ...criteria, status: null }),
-  );
+  const conditions = listFilterConditions({ ...criteria, status: null });
+  const { sql, parameters } = joinConditions('and', conditions);
+  // Without a filter, SQLite counts from the much smaller status index.
+  const source = conditions.length > 0 ? LIST_INDEX : 'appraisal_summaries';
   const rows = await reader.getAll<{ status: AppraisalStatus; count: number }>(
-    `select status, count(*) as count from ${LIST_INDEX} where ${sql} group by status`,
+    `select status, count(*) as count from ${source} where ${sql} group by status`,
     parameters,
   );
   return Object.fromEntries(rows.map((row) => [row.status, row.count]));

@@ -23,6 +23,8 @@ export const MIGRATIONS: string[] = [
   create index appraisal_summaries_list on appraisal_summaries
     (created_at, id, status, bank_id, property_type, due_date, search_text);
   create index appraisal_summaries_status on appraisal_summaries (status, status_changed_at);
+  create index appraisal_summaries_open on appraisal_summaries (due_date, created_at)
+    where status <> 'delivered';
 
   -- The server's copy of each whole record, without queued changes.
   create table appraisal_records (
