@@ -20,6 +20,7 @@ interface Condition {
 
 // The index holds every filtered column, so a scan never reads summary_json.
 const LIST_INDEX = 'appraisal_summaries indexed by appraisal_summaries_list';
+const STATUS_INDEX = 'appraisal_summaries indexed by appraisal_summaries_status';
 const AFTER_EVERY_DATE = 'z';
 const DUE_SORT_KEY = `coalesce(iif(status = 'delivered', null, due_date), '${AFTER_EVERY_DATE}')`;
 const ORDERS = {
@@ -88,9 +89,12 @@ export async function listSummaries(
     ...listFilterConditions(criteria),
   ]);
   const order = ORDERS[criteria.sort];
+  // Sorting by due date reads every match, and an open status has far fewer than the list index.
+  const isOpenStatus = criteria.status !== null && criteria.status !== 'delivered';
+  const source = isOpenStatus && criteria.sort === 'due_date' ? STATUS_INDEX : LIST_INDEX;
   const rows = await reader.getAll<{ summary_json: string }>(
     `select summary_json from appraisal_summaries not indexed
-     where rowid in (select rowid from ${LIST_INDEX} where ${sql} order by ${order} limit ?)
+     where rowid in (select rowid from ${source} where ${sql} order by ${order} limit ?)
      order by ${order}`,
     [...parameters, limit],
   );
@@ -101,8 +105,7 @@ export async function listSummaries(
 export async function countByStatus(reader: Reader, criteria: ListCriteria): Promise<StatusCounts> {
   const conditions = listFilterConditions({ ...criteria, status: null });
   const { sql, parameters } = joinConditions('and', conditions);
-  // Without a filter, SQLite counts from the much smaller status index.
-  const source = conditions.length > 0 ? LIST_INDEX : 'appraisal_summaries';
+  const source = conditions.length > 0 ? LIST_INDEX : STATUS_INDEX;
   const rows = await reader.getAll<{ status: AppraisalStatus; count: number }>(
     `select status, count(*) as count from ${source} where ${sql} group by status`,
     parameters,
